@@ -1,0 +1,3 @@
+export * from './schema/accounts';
+export * from './schema/content';
+export * from './schema/records';
