@@ -1,0 +1,25 @@
+export { isLegalMove, whyIllegalMove, whyIllegalPosition } from './legality';
+export type { IllegalMoveReason, IllegalPositionReason } from './legality';
+export * from './move';
+export * from './movement';
+export * from './notation';
+export * from './piece';
+export {
+  createPosition,
+  handCount,
+  handOf,
+  kingSquare,
+  pieceAt,
+  placedPieces,
+  remainingPieces,
+  withHandCount,
+  withPiece,
+  withRemainingPieces,
+  withTurn,
+} from './position';
+export type { Hand, PlacedPiece, Position, Setup } from './position';
+export * from './rules';
+export * from './sfen';
+export { fileOf, isOnBoard, parseSquare, rankOf, squareAt, squareName, SQUARES } from './square';
+export type { Square } from './square';
+export * from './usi';
