@@ -1,0 +1,11 @@
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** The calendar day in UTC, as `YYYY-MM-DD`. */
+export function utcDayOf(instant: Date): string {
+  return instant.toISOString().slice(0, 10);
+}
+
+/** Calendar arithmetic on a `YYYY-MM-DD` day. No time zone takes part. */
+export function addDays(day: string, days: number): string {
+  return utcDayOf(new Date(Date.parse(day) + days * DAY_MS));
+}
