@@ -1,4 +1,5 @@
 import { isInCheck, listAttackers, reaches } from './core/attacks';
+import { listChecks } from './core/checks';
 import { hasEvasion } from './core/evasions';
 import { listLegalMoves } from './core/legal-moves';
 import { decodeMove } from './core/move-code';
@@ -16,6 +17,11 @@ export type PromotionChoice = 'impossible' | 'optional' | 'forced';
 /** Every legal move and drop. Where promotion is optional, both moves are listed. */
 export function legalMoves(position: Position): Move[] {
   return listLegalMoves(position.board).map(decodeMove);
+}
+
+/** The legal moves that give check. */
+export function checkingMoves(position: Position): Move[] {
+  return listChecks(position.board).map(decodeMove);
 }
 
 /** The position after the move. Throws if the move is illegal: ask `whyIllegalMove` first. */

@@ -1,8 +1,8 @@
 // The legal answers to a check.
 import type { Square } from '../square';
-import { isAttacked, listAttackers, reaches, shieldedLine } from './attacks';
+import { isAttacked, listAttackers, shieldedLine } from './attacks';
 import { boardAfter, type Board } from './board';
-import { AROUND, LINE_STEP, PAIR_SHIFT } from './geometry';
+import { AROUND, LINE_STEP, PAIR_SHIFT, STEPS } from './geometry';
 import { ORIGIN_SHIFT, type MoveCode } from './move-code';
 import { BOTH_SIDES, GOLD, PAWN } from './piece-code';
 import { addBoardMove, isDeadOn, sharesFileWithPawn } from './placement';
@@ -18,25 +18,36 @@ export function listEvasions(board: Board): MoveCode[] {
   return moves;
 }
 
-/** Whether a side in check has a legal move. Much cheaper than listing them. */
-export function hasEvasion(board: Board): boolean {
+/**
+ * The blocks open to a side in check, if it has nothing else: none at all is checkmate.
+ * Undefined if the king can move or the checker be taken, which is quick to find out.
+ */
+export function lastResortBlocks(board: Board): MoveCode[] | undefined {
   const { cells, side, ownKing } = board;
   const enemy = side ^ BOTH_SIDES;
   for (let direction = 0; direction < 8; direction++) {
     const to = ownKing + AROUND[direction];
-    if (!(cells[to] & side) && !isAttacked(cells, to, enemy, ownKing)) return true;
+    if (!(cells[to] & side) && !isAttacked(cells, to, enemy, ownKing)) return undefined;
   }
-  const checkers = listAttackers(cells, ownKing, enemy);
-  if (checkers.length > 1) return false;
   const moves: MoveCode[] = [];
+  const checkers = listAttackers(cells, ownKing, enemy);
+  if (checkers.length > 1) return moves;
   addGuardMoves(moves, board, checkers[0]);
-  if (moves.length === 0) addBlocks(moves, board, checkers[0]);
-  return moves.length > 0;
+  if (moves.length > 0) return undefined;
+  addBlocks(moves, board, checkers[0]);
+  return moves;
+}
+
+/** Whether a side in check has a legal move. */
+export function hasEvasion(board: Board): boolean {
+  return lastResortBlocks(board)?.length !== 0;
 }
 
 export function isPawnDropMate(board: Board, to: Square): boolean {
-  if (!reaches(board.cells, board.side | PAWN, to, board.enemyKing)) return false;
-  return !hasEvasion(boardAfter(board, (PAWN << ORIGIN_SHIFT) | to));
+  const { cells, side, enemyKing } = board;
+  if (to + STEPS[side | PAWN][0] !== enemyKing) return false;
+  const isGuarded = isAttacked(cells, to, side, enemyKing);
+  return isGuarded && !hasEvasion(boardAfter(board, (PAWN << ORIGIN_SHIFT) | to));
 }
 
 export function addKingMoves(moves: MoveCode[], { cells, side, ownKing }: Board): void {
