@@ -1,0 +1,32 @@
+import { SingleBar } from 'cli-progress';
+
+const QUIET_FOR_MS = 1000;
+const LOG_EVERY_MS = 10_000;
+
+/**
+ * Shows progress on standard error once the work has proved slow: a bar on a terminal, and a line
+ * now and then in a log.
+ */
+export async function withProgress<Result>(
+  label: string,
+  total: number,
+  work: (advance: (steps: number) => void) => Promise<Result>,
+): Promise<Result> {
+  const bar = new SingleBar({
+    format: `${label} [{bar}] {value}/{total}`,
+    clearOnComplete: process.stderr.isTTY,
+    noTTYOutput: true,
+    notTTYSchedule: LOG_EVERY_MS,
+  });
+  const showAt = performance.now() + QUIET_FOR_MS;
+  let done = 0;
+  try {
+    return await work((steps) => {
+      done += steps;
+      if (bar.isActive) bar.update(done);
+      else if (performance.now() > showAt) bar.start(total, done);
+    });
+  } finally {
+    bar.stop();
+  }
+}
