@@ -1,22 +1,19 @@
 import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
-import { idSchema, instantSchema } from './fields';
+import { idSchema, instantSchema, textSchema } from './fields';
 import { countCharacters, LIMITS } from './limits';
 
-export const noteNameSchema = z
-  .string()
+export const noteNameSchema = textSchema
   .trim()
   .refine(
     (name) => name !== '' && countCharacters(name) <= LIMITS.noteNameLength,
     `A name has 1 to ${LIMITS.noteNameLength} characters`,
   );
 
-export const memoSchema = z
-  .string()
-  .refine(
-    (memo) => countCharacters(memo) <= LIMITS.memoLength,
-    `A memo has at most ${LIMITS.memoLength} characters`,
-  );
+export const memoSchema = textSchema.refine(
+  (memo) => countCharacters(memo) <= LIMITS.memoLength,
+  `A memo has at most ${LIMITS.memoLength} characters`,
+);
 
 export const noteTagSchema = z.enum(['strong', 'weak']);
 export type NoteTag = z.infer<typeof noteTagSchema>;
