@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Database } from './connection';
@@ -15,4 +16,13 @@ export async function migrateDatabase(db: Database): Promise<void> {
     // Closing the connection frees the lock.
     client.release(true);
   }
+}
+
+export async function hasPendingMigrations({ $client: pool }: Database): Promise<boolean> {
+  const journal = await pool.query(
+    "select from pg_tables where tablename = '__drizzle_migrations'",
+  );
+  if (journal.rowCount === 0) return true;
+  const applied = await pool.query('select from drizzle.__drizzle_migrations');
+  return applied.rows.length < readMigrationFiles({ migrationsFolder }).length;
 }
