@@ -1,4 +1,4 @@
-import { Client, type QueryResult } from 'pg';
+import { Client, escapeIdentifier, type QueryResult } from 'pg';
 
 /** The development database. Tests and benchmarks make their own databases on the same server. */
 export const DATABASE_URL =
@@ -20,4 +20,8 @@ export async function administer(statement: string): Promise<QueryResult> {
   } finally {
     await client.end();
   }
+}
+
+export async function createDatabase(name: string): Promise<void> {
+  await administer(`create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`);
 }

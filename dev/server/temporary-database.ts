@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { connectDatabase, type Database } from '@atamakin/server/db/connection';
 import { migrateDatabase } from '@atamakin/server/db/migrations';
-import { administer, urlOfDatabase } from './database-server';
+import { administer, createDatabase, urlOfDatabase } from './database-server';
 
 export interface TemporaryDatabase {
   url: string;
@@ -13,7 +13,7 @@ export interface TemporaryDatabase {
 /** A uniquely named database with no tables. */
 export async function createBlankDatabase(): Promise<TemporaryDatabase> {
   const name = `atamakin_temporary_${randomBytes(8).toString('hex')}`;
-  await administer(`create database ${name} template template0 encoding 'UTF8'`);
+  await createDatabase(name);
   const url = urlOfDatabase(name);
   const db = connectDatabase(url);
   async function drop(): Promise<void> {
