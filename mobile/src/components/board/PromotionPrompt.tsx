@@ -1,0 +1,102 @@
+import { movedRole, promotedRole, type BoardMove } from '@atamakin/shogi';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { FIXED_SPACE_FONT_SCALE } from '@/configs/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import type { Sight } from '@/practice/solving/move-input';
+import type { PieceStyle } from '@/stores/preferences';
+import { centreOf } from './grid';
+import { PieceImage } from './PieceImage';
+import { clearOf, type TableLayout } from './table-layout';
+
+const WIDTH = 264;
+const CLEARANCE = 8;
+
+interface Props {
+  layout: TableLayout;
+  sight: Sight;
+  move: BoardMove;
+  pieceStyle: PieceStyle;
+  onChoose: (move: BoardMove) => void;
+  onCancel: () => void;
+}
+
+function CancelButton({ onCancel }: Pick<Props, 'onCancel'>): ReactElement {
+  const { t } = useTranslation();
+  useAndroidBack(onCancel);
+  return <IconButton icon={X} label={t('common.cancel')} onPress={onCancel} className="-mr-2" />;
+}
+
+/**
+ * It opens clear of the tapped square and a tap outside it does nothing, so a fast second tap
+ * neither answers nor cancels. On a hidden board it shows no piece and cannot be cancelled, or it
+ * could be used to feel out the position.
+ */
+export function PromotionPrompt({
+  layout,
+  sight,
+  move,
+  pieceStyle,
+  onChoose,
+  onCancel,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const title = t('board.promotion.title');
+  const role = movedRole(sight.position, move);
+  const centred = centreOf(layout.grid, move.to).x - WIDTH / 2;
+  const left = Math.max(CLEARANCE, Math.min(centred, layout.width - WIDTH - CLEARANCE));
+  const choices = [
+    { promote: true, face: promotedRole(role) ?? role, label: t('board.promotion.accept') },
+    { promote: false, face: role, label: t('board.promotion.decline') },
+  ];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <View
+      testID="promotion-prompt"
+      onAccessibilityEscape={sight.hidden ? undefined : onCancel}
+      className="absolute rounded-card border border-edge bg-white px-3 pb-3"
+      style={{ width: WIDTH, left, ...clearOf(layout, move.to, CLEARANCE) }}
+    >
+      <View className="h-11 flex-row items-center justify-between">
+        <Text
+          role="heading"
+          variant="button"
+          color="heading"
+          maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {!sight.hidden && <CancelButton onCancel={onCancel} />}
+      </View>
+      <View className="flex-row gap-2">
+        {choices.map(({ promote, face, label }) => (
+          <Touchable
+            key={label}
+            aria-label={label}
+            onPress={() => onChoose({ ...move, promote })}
+            className="min-h-14 flex-1 items-center justify-center gap-1 rounded-row border-2 border-primary bg-primary-tint py-2"
+          >
+            {!sight.hidden && <PieceImage role={face} pieceStyle={pieceStyle} size={52} />}
+            <Text
+              variant="label"
+              color="primary"
+              maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}
+              className="text-center"
+            >
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}

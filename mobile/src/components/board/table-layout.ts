@@ -1,0 +1,114 @@
+// The table is the board with a piece stand above it and another below. All measures are points.
+import {
+  HAND_ROLES,
+  handCount,
+  opposite,
+  type Color,
+  type HandRole,
+  type Move,
+  type Position,
+  type Square,
+} from '@atamakin/shogi';
+import { sizes } from '@/configs/theme';
+import type { Spot } from '@/practice/solving/move-input';
+import {
+  BOARD_SIZE,
+  centreOf,
+  cornerOf,
+  squareIn,
+  WHOLE_BOARD,
+  type Grid,
+  type Point,
+} from './grid';
+
+const MIN_MARGIN = 13;
+const MAX_MARGIN = 18;
+const MIN_GAP = 4;
+const MAX_GAP = 10;
+const MAX_STAND_HEIGHT = 56;
+/** The squares of a real board are this much taller than wide. */
+const TALLEST_CELL = 1.09;
+/** The room at the left of a stand for the mark that says whose it is. */
+export const STAND_MARK_WIDTH = 30;
+export const STAND_INSET = 8;
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface TableLayout extends Size {
+  readonly grid: Grid;
+  readonly standHeight: number;
+  readonly slotWidth: number;
+}
+
+/** The board takes the full width if it can. Spare height goes to cells, then stands, then gaps. */
+export function layOutTable({ width, height }: Size, bottom: Color): TableLayout {
+  const boardRoom = height - 2 * (sizes.touchTarget + MIN_GAP);
+  const side = Math.min(width, boardRoom);
+  const cellWidth = Math.max(1, Math.floor((side - 2 * MIN_MARGIN) / BOARD_SIZE));
+  const margin = Math.min(MAX_MARGIN, Math.max(0, side - BOARD_SIZE * cellWidth) / 2);
+  const cellRoom = Math.max(cellWidth, (boardRoom - 2 * margin) / BOARD_SIZE);
+  const cellHeight = Math.floor(Math.min(cellRoom, cellWidth * TALLEST_CELL));
+  const boardHeight = BOARD_SIZE * cellHeight + 2 * margin;
+
+  const standRoom = Math.floor((height - boardHeight) / 2);
+  const standHeight = Math.min(MAX_STAND_HEIGHT, standRoom - MIN_GAP);
+  const boardTop = standHeight + Math.min(MAX_GAP, standRoom - standHeight);
+  const corner = { x: (width - BOARD_SIZE * cellWidth) / 2, y: boardTop + margin };
+  return {
+    width,
+    height: boardHeight + 2 * boardTop,
+    grid: { bottom, region: WHOLE_BOARD, corner, cellWidth, cellHeight, margin },
+    standHeight,
+    slotWidth: Math.floor((width - 2 * STAND_INSET - STAND_MARK_WIDTH) / HAND_ROLES.length),
+  };
+}
+
+/** The roles on a stand, left to right. */
+export function heldRoles(position: Position, color: Color): HandRole[] {
+  return HAND_ROLES.filter((role) => handCount(position, color, role) > 0);
+}
+
+/** The square, or the piece on the lower stand, that is under a point. */
+export function spotAt(
+  layout: TableLayout,
+  ownRoles: readonly HandRole[],
+  { x, y }: Point,
+): Spot | undefined {
+  const { grid } = layout;
+  if (y >= layout.height - layout.standHeight) {
+    return ownRoles[Math.floor((x - STAND_INSET - STAND_MARK_WIDTH) / layout.slotWidth)];
+  }
+  const column = Math.floor((x - grid.corner.x) / grid.cellWidth);
+  const row = Math.floor((y - grid.corner.y) / grid.cellHeight);
+  const isInside = Math.min(column, row) >= 0 && Math.max(column, row) < BOARD_SIZE;
+  return isInside ? squareIn({ column, row }, grid.bottom) : undefined;
+}
+
+/** The centre of the square or stand slot that a move left, given the position after it. */
+export function departureOf(layout: TableLayout, after: Position, move: Move): Point {
+  if (move.kind === 'board') return centreOf(layout.grid, move.from);
+  const mover = opposite(after.turn);
+  const rolesBefore = HAND_ROLES.filter(
+    (role) => role === move.role || handCount(after, mover, role) > 0,
+  );
+  const fromEdge = layout.standHeight / 2;
+  return {
+    x: STAND_INSET + STAND_MARK_WIDTH + (rolesBefore.indexOf(move.role) + 0.5) * layout.slotWidth,
+    y: mover === layout.grid.bottom ? layout.height - fromEdge : fromEdge,
+  };
+}
+
+/** Places a card in the roomier half of the table, `distance` clear of a square's row. */
+export function clearOf(
+  layout: TableLayout,
+  square: Square,
+  distance: number,
+): { top: number } | { bottom: number } {
+  const { y } = cornerOf(layout.grid, square);
+  return y < layout.height / 2
+    ? { top: y + layout.grid.cellHeight + distance }
+    : { bottom: layout.height - y + distance };
+}

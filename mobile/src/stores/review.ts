@@ -1,0 +1,9 @@
+import { create } from 'zustand';
+
+export interface ReviewList {
+  title: string;
+  problemIds: string[];
+}
+
+/** The list that the review screen runs. A note's 500 ids are too many for a route's parameters. */
+export const useReviewStore = create<{ list: ReviewList | null }>(() => ({ list: null }));
