@@ -30,15 +30,14 @@ export function useRefresh(
   key: readonly unknown[],
   refresh: (library: Library) => Promise<void>,
 ): Refresh {
-  const { userId, library } = useUserData();
+  const { queryScope, library } = useUserData();
   const { isSuccess, isFetching, error, refetch } = useQuery({
-    queryKey: [userId, ...key],
+    queryKey: [queryScope, ...key],
     queryFn: () => refresh(library).then(() => null),
   });
   const retry = useCallback(async () => void (await refetch()), [refetch]);
-  if (isFetching) return { outcome: 'running', retry };
-  if (error) return { outcome: errorCodeOf(error), retry };
-  return { outcome: isSuccess ? 'done' : 'running', retry };
+  if (isSuccess) return { outcome: 'done', retry };
+  return { outcome: error && !isFetching ? errorCodeOf(error) : 'running', retry };
 }
 
 /** What the device has is ready, however its refresh is going. */

@@ -2,7 +2,7 @@ import type { Settings, User } from '@atamakin/models';
 import type { AxiosInstance } from 'axios';
 import { refreshDownloads } from './content/downloads';
 import { Library } from './content/library';
-import { fetchAhead } from './content/lookups';
+import { fetchAhead, forgetFreeLookups } from './content/lookups';
 import { Shelf } from './content/shelf';
 import type { Device } from './device';
 import { openProfile, type Profile } from './profile';
@@ -24,6 +24,8 @@ import { Subscription } from './subscription';
 /** All that the device holds for one signed-in user, and the loops that keep it in step. */
 export interface UserData {
   userId: string;
+  /** New each time the data is opened, so that no query outlives the sign-in that made it. */
+  queryScope: string;
   records: Records['store'];
   profile: Profile['store'];
   subscription: Subscription;
@@ -96,11 +98,15 @@ export async function openUserData(
   practiceActions.abandonOwnSession();
   subscription.readClock();
   subscription.store.subscribe((now, before) => {
-    if (now.subscribed && !before.subscribed) void contentLoop.run();
+    if (now.subscribed === before.subscribed) return;
+    // A subscription that has just run out may have been renewed.
+    if (!now.subscribed) void subscription.loop.run();
+    else void forgetFreeLookups(library).then(() => contentLoop.run());
   });
 
   return {
     userId: user.id,
+    queryScope: device.newId(),
     records: records.store,
     profile: profile.store,
     subscription,

@@ -17,7 +17,7 @@ export class Library {
   readonly http: AxiosInstance;
   readonly isSubscribed: () => boolean;
   private readonly now: () => Date;
-  private readonly running = new Map<string, Promise<void>>();
+  private readonly running = new Map<string, { subscribed: boolean; done: Promise<void> }>();
 
   constructor(shelf: Shelf, http: AxiosInstance, isSubscribed: () => boolean, now: () => Date) {
     this.shelf = shelf;
@@ -108,12 +108,15 @@ export class Library {
     return collections.every(({ id, version }) => versions.get(id) === version);
   }
 
-  /** Screens and background work share a request, unless the subscription changed between them. */
-  private shared(name: string, refresh: () => Promise<void>): Promise<void> {
-    const key = `${name} ${this.isSubscribed()}`;
-    const running = this.running.get(key) ?? refresh().finally(() => this.running.delete(key));
-    this.running.set(key, running);
-    return running;
+  /** Callers share a request. One from before the subscription changed is followed by another. */
+  private async shared(name: string, refresh: () => Promise<void>): Promise<void> {
+    const subscribed = this.isSubscribed();
+    const running = this.running.get(name);
+    if (running?.subscribed === subscribed) return running.done;
+    if (running) return Promise.allSettled([running.done]).then(() => this.shared(name, refresh));
+    const done = refresh().finally(() => this.running.delete(name));
+    this.running.set(name, { subscribed, done });
+    return done;
   }
 }
 

@@ -43,9 +43,16 @@ export async function fetchAhead(library: Library, ids: readonly string[]): Prom
   );
 }
 
+/** The server can know of a subscription before the device does, so what seemed free may not be. */
+export async function forgetFreeLookups({ shelf }: Library): Promise<void> {
+  await shelf.load('lookups');
+  const lookups = shelf.store.getState().lists.lookups?.map((found) => ({ ...found, free: false }));
+  if (lookups) await shelf.keep('lookups', lookups);
+}
+
 /** Asks the server for each problem, and keeps what arrives even if a later request fails. */
-export async function lookUp(library: Library, ids: string[]): Promise<void> {
-  const free = !library.isSubscribed();
+async function lookUp(library: Library, ids: string[]): Promise<void> {
+  const wasSubscribed = library.isSubscribed();
   const found = [];
   try {
     for (let start = 0; start < ids.length; start += LIMITS.problemsPerLookup) {
@@ -53,6 +60,7 @@ export async function lookUp(library: Library, ids: string[]): Promise<void> {
       found.push(...(await fetchProblemsById(library.http, some)));
     }
   } finally {
+    const free = !wasSubscribed && !library.isSubscribed();
     const lookups = new Map(lookupsById(library.lists.lookups));
     for (const problem of found) lookups.set(problem.id, { problem, free });
     if (found.length > 0) await library.shelf.keep('lookups', Array.from(lookups.values()));

@@ -59,8 +59,10 @@ export class Records {
     this.saver = saver;
     this.cursor = cursor;
     this.ownSessionId = ownSessionId;
-    // The cursor goes last: it must never say that the device has rows that it lacks.
-    saver.track(ownSessionId, ...RECORD_KINDS.map((kind) => this.tables[kind]), cursor);
+    // The cursor must never claim rows that the device lacks. So it is written after the rows
+    // when it advances, and before them when it is rewound.
+    const rewind = { pendingWrites: () => (cursor.value === null ? cursor.pendingWrites() : []) };
+    saver.track(rewind, ownSessionId, ...RECORD_KINDS.map((kind) => this.tables[kind]), cursor);
   }
 
   static async open(storage: UserStorage, saver: Saver): Promise<Records> {
@@ -70,11 +72,8 @@ export class Records {
     ]);
     const records = new Records(saver, cursor, ownSessionId);
     const whole = await Promise.all(RECORD_KINDS.map((kind) => records.tables[kind].load(storage)));
-    if (whole.includes(false)) {
-      // The server has what a damaged page held. The cursor goes before the page can be reused.
-      await storage.remove(['cursor']);
-      cursor.value = null;
-    }
+    // A pull from the start brings back what a damaged page held.
+    if (whole.includes(false)) cursor.value = null;
     records.dropItemsOfDeletedNotes();
     records.store.setState(records.snapshot());
     return records;

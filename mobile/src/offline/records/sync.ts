@@ -31,17 +31,24 @@ async function upload(records: Records, http: AxiosInstance): Promise<void> {
 
 function nextBatch({ tables }: Records): RecordBatch {
   let room: number = LIMITS.batchRows;
-  function take<Row extends { id: string }>(table: Table<Row>): Row[] {
-    const rows = Array.from(table.waiting.values()).slice(0, room);
+  function take<Row>(waiting: Iterable<Row>): Row[] {
+    const rows = Array.from(waiting).slice(0, room);
     room -= rows.length;
     return rows;
   }
   return {
-    sessions: take(tables.sessions),
-    attempts: take(tables.attempts),
-    noteCollections: take(tables.noteCollections),
-    noteItems: take(tables.noteItems),
+    sessions: take(tables.sessions.waiting.values()),
+    attempts: take(tables.attempts.waiting.values()),
+    noteCollections: take(deletionsFirst(tables.noteCollections.waiting.values())),
+    noteItems: take(deletionsFirst(tables.noteItems.waiting.values())),
   };
+}
+
+/** At a limit, the server must hear of a removal before the addition that it made room for. */
+function deletionsFirst<Row extends { deletedAt: string | null }>(rows: Iterable<Row>): Row[] {
+  return Array.from(rows).sort(
+    (a, b) => Number(a.deletedAt === null) - Number(b.deletedAt === null),
+  );
 }
 
 function applyVerdicts<Kind extends RecordKind>(
