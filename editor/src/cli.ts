@@ -1,5 +1,8 @@
-import { Command, InvalidArgumentError } from 'commander';
+import { DEFAULT_NODE_BUDGET, MAX_MATE_LENGTH } from '@atamakin/shogi';
+import { Command, InvalidArgumentError, Option } from 'commander';
 import { InputError } from './input-error';
+
+const LIBRARY_FILES = 'collection (.json) and column (.md) files; all of content/ by default';
 
 function wholeNumber(least: number, most: number): (text: string) => number {
   return (text) => {
@@ -13,9 +16,45 @@ function wholeNumber(least: number, most: number): (text: string) => number {
 const program = new Command('npm run content --').description("Tools for Atamakin's editors");
 
 program
+  .command('solve')
+  .description(
+    'read one SFEN a line, and print "<length> <usi moves>", "none" or "unknown" for each',
+  )
+  .requiredOption('--max <moves>', 'the longest mate to look for', wholeNumber(1, MAX_MATE_LENGTH))
+  .option('--strict', 'count futile interpositions too')
+  .option(
+    '--nodes <count>',
+    'positions to examine before answering "unknown"',
+    wholeNumber(1, 1e9),
+    DEFAULT_NODE_BUDGET,
+  )
+  .action(async (options) => (await import('./solve/verb')).solve(options));
+
+program
+  .command('check')
+  .description('print each flawed problem and diagram, and exit 1 if there is one')
+  .argument('[files...]', LIBRARY_FILES)
+  .option('--database', 'check the rows in the database at DATABASE_URL instead')
+  .option('--write-alternatives', 'add every unlisted mate to altFirstMoves')
+  .action(async (files, options) => (await import('./check/verb')).check(files, options));
+
+program
+  .command('import')
+  .description('turn KIF, KIFU, KI2 or CSA files, or SFEN lines, into a collection file')
+  .argument('<files...>', 'at most 1 MB each; taken in natural order, 2 before 10')
+  .option('-o, --out <file>', 'the collection file to make (default: standard output)')
+  .option('--title <text>', 'the title in the Library; the same title gives the same ids')
+  .addOption(new Option('--kind <kind>').choices(['tsume', 'tesuji']).default('tsume'))
+  .addOption(new Option('--origin <origin>').choices(['licensed', 'original']).default('licensed'))
+  .option('--theme <text>', 'list it among the themed collections')
+  .option('--sort-order <number>', 'its place in the Library', wholeNumber(0, 1e6), 0)
+  .option('--free', 'open it to learners who do not subscribe')
+  .action(async (files, options) => (await import('./import/verb')).importFiles(files, options));
+
+program
   .command('load')
   .description('add or update collections and columns in the database at DATABASE_URL')
-  .argument('[files...]', 'collection (.json) and column (.md) files; all of content/ by default')
+  .argument('[files...]', LIBRARY_FILES)
   .action(async (files) => (await import('./load/verb')).load(files));
 
 program
