@@ -1,5 +1,85 @@
 import type { Translated } from '../translated';
 
-export const en = {};
+export const en = {
+  empty: 'No sessions yet — try Time attack',
+  emptyMessage: 'Every Time attack and Flash is recorded here, so you can watch yourself improve.',
+  tryTimeAttack: 'Try Time attack',
+  allModes: 'All',
+  allCollections: 'All collections',
+  collectionFilter: 'Filter by collection',
+  unknownCollection: 'Unknown collection',
+  noMatch: 'No sessions match these filters',
+  clearFilters: 'Clear filters',
+  sessions: 'Sessions',
+  score: 'Score',
+  accuracy: 'Accuracy',
+  averageTime: 'Average time',
+  spokenScore: '{{correct}} of {{total}} correct',
+  personalBest: 'Personal best',
+  states: { abandoned: 'Interrupted', running: 'In progress' },
+  chart: {
+    title_one: 'Last session',
+    title_other: 'Last {{count}} sessions',
+    spoken_one: 'Chart of the last session. Accuracy {{lastAccuracy}}%, average time {{lastTime}}.',
+    spoken_other:
+      'Chart of the last {{count}} sessions. Accuracy went from {{firstAccuracy}}% to {{lastAccuracy}}%, and average time from {{firstTime}} to {{lastTime}}.',
+  },
+  summary: {
+    title: 'Session Summary',
+    headlines: {
+      perfect: 'A perfect run!',
+      finished: 'Session complete',
+      abandoned: 'Session interrupted',
+      running: 'Session in progress',
+    },
+    interrupted: 'Your answers are saved, but the chart and personal bests leave this session out.',
+    problems: 'Problems',
+    problem: 'Problem {{number}}',
+    unknownProblem: 'Problem',
+    retryMissed: 'Retry the missed ones',
+    missedOnes: 'The missed ones',
+    again: 'Play again',
+    done: 'Done',
+  },
+};
 
-export const ja: Translated<typeof en> = {};
+export const ja: Translated<typeof en> = {
+  empty: 'まだ記録がありません。タイムアタックに挑戦しましょう',
+  emptyMessage: 'タイムアタックとフラッシュの成績がここに記録され、上達の様子がわかります。',
+  tryTimeAttack: 'タイムアタックに挑戦',
+  allModes: 'すべて',
+  allCollections: 'すべての問題集',
+  collectionFilter: '問題集で絞り込む',
+  unknownCollection: '不明な問題集',
+  noMatch: '条件に合う記録がありません',
+  clearFilters: '絞り込みを解除',
+  sessions: '記録',
+  score: '正解数',
+  accuracy: '正答率',
+  averageTime: '平均時間',
+  spokenScore: '{{total}}問中{{correct}}問正解',
+  personalBest: '自己ベスト',
+  states: { abandoned: '中断', running: '挑戦中' },
+  chart: {
+    title_other: '直近{{count}}回',
+    spoken_other:
+      '直近{{count}}回のグラフ。正答率は{{firstAccuracy}}%から{{lastAccuracy}}%、平均時間は{{firstTime}}から{{lastTime}}です。',
+  },
+  summary: {
+    title: '結果',
+    headlines: {
+      perfect: '全問正解！',
+      finished: 'おつかれさまでした',
+      abandoned: '中断しました',
+      running: '挑戦中です',
+    },
+    interrupted: '解答は保存されていますが、グラフと自己ベストには含まれません。',
+    problems: '問題ごとの結果',
+    problem: '第{{number}}問',
+    unknownProblem: '問題',
+    retryMissed: '間違えた問題を解き直す',
+    missedOnes: '間違えた問題',
+    again: 'もう一度',
+    done: '完了',
+  },
+};

@@ -1,0 +1,1 @@
+export { FlashFlow as default } from '@/components/drills/DrillFlow';

@@ -1,0 +1,1 @@
+export { TimeAttackFlow as default } from '@/components/drills/DrillFlow';

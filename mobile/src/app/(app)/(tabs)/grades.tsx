@@ -1,0 +1,1 @@
+export { GradeListScreen as default } from '@/components/grades/GradeListScreen';

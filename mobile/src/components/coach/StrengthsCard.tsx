@@ -1,0 +1,77 @@
+import { MOTIF_NAMES, type Motif } from '@atamakin/models';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors } from '@/configs/theme';
+import { useStrengths } from '@/hooks/useCoach';
+import { useLanguage } from '@/hooks/useLanguage';
+import { ENOUGH_TRIES, weakestTechnique } from '@/practice/coach/strengths';
+import { PractiseButton } from './PractiseButton';
+import { StrengthBars } from './StrengthBars';
+
+/** Names the weakest technique, and unfolds into first-try accuracy by length and by technique. */
+export function StrengthsCard({
+  startsUnfolded = false,
+}: {
+  startsUnfolded?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const strengths = useStrengths();
+  const [unfolded, setUnfolded] = useState(startsUnfolded);
+  const hasFigures = !!strengths && strengths.byLength.length + strengths.byTechnique.length > 0;
+  const weakest = strengths && weakestTechnique(strengths);
+  const Chevron = unfolded ? ChevronUp : ChevronDown;
+  const techniqueName = (motif: Motif): string => MOTIF_NAMES[motif][language];
+
+  function summary(): string {
+    if (!strengths) return t('common.loading');
+    if (weakest) return t('coach.weakest', { technique: techniqueName(weakest.topic) });
+    return hasFigures ? t('coach.flawless') : t('coach.notEnough', { tries: ENOUGH_TRIES });
+  }
+
+  return (
+    <View className="rounded-card border border-line bg-white">
+      <View className="flex-row items-center gap-2 pr-3">
+        <Touchable
+          aria-expanded={hasFigures && unfolded}
+          disabled={!hasFigures}
+          onPress={() => setUnfolded(!unfolded)}
+          className="flex-1 py-3 pl-4"
+        >
+          <View className="flex-row items-center gap-1">
+            <Text variant="row" color="heading" className="shrink">
+              {t('coach.strengths')}
+            </Text>
+            {hasFigures && <Chevron size={20} color={colors.muted} />}
+          </View>
+          <Text variant="small" color="muted">
+            {summary()}
+          </Text>
+        </Touchable>
+        {weakest && <PractiseButton motif={weakest.topic} />}
+      </View>
+      {hasFigures && unfolded && (
+        <View className="gap-5 border-t border-line p-4">
+          <Text variant="small" color="muted">
+            {t('coach.firstTries')}
+          </Text>
+          <StrengthBars
+            title={t('coach.byLength')}
+            strengths={strengths.byLength}
+            nameOf={(length) => t('coach.mateIn', { length })}
+          />
+          <StrengthBars
+            title={t('coach.byTechnique')}
+            strengths={strengths.byTechnique}
+            nameOf={techniqueName}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
