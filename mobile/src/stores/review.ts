@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
 export interface ReviewList {
   title: string;
@@ -6,4 +6,4 @@ export interface ReviewList {
 }
 
 /** The list that the review screen runs. A note's 500 ids are too many for a route's parameters. */
-export const useReviewStore = create<{ list: ReviewList | null }>(() => ({ list: null }));
+export const reviewStore = createStore<{ list: ReviewList | null }>(() => ({ list: null }));

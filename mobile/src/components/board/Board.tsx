@@ -1,41 +1,46 @@
 import type { Color } from '@atamakin/shogi';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useSettings } from '@/hooks/useSettings';
+import { StayAbove } from './StayAbove';
 import { Table, type Play } from './Table';
-import { layOutTable, type Size } from './table-layout';
+import { layOutTable } from './table-layout';
 import { usePieceSound } from './usePieceSound';
 
 export interface BoardProps extends Play {
   /** The learner's side. */
   bottom: Color;
+  /** How far down the board's parent a sheet begins. The board stays whole above it. */
+  sheetTop?: SharedValue<number>;
 }
 
 /** The one interactive board, with both hands. It fills the free space of a column. */
-export function Board({ bottom, ...play }: BoardProps): ReactElement {
+export function Board({ bottom, sheetTop, ...play }: BoardProps): ReactElement {
   const { soundOn, showCoords } = useSettings();
-  const { preferences } = usePreferences();
-  const window = useWindowDimensions();
-  const space = useRef<View>(null);
-  const [{ width, height }, setSize] = useState<Size>(window);
+  const { pieceStyle } = usePreferences().preferences;
+  const screen = useWindowDimensions();
+  const view = useRef<View>(null);
+  const [{ y, width, height }, setSpace] = useState({
+    y: 0,
+    width: screen.width,
+    height: screen.height,
+  });
   const layout = useMemo(() => layOutTable({ width, height }, bottom), [width, height, bottom]);
   usePieceSound(play.lastMove, soundOn);
 
   // Measured before the first paint, so the board never jumps to its size.
   useLayoutEffect(() => {
-    space.current?.measure((_x, _y, width, height) => setSize({ width, height }));
+    view.current?.measure((_x, y, width, height) => setSpace({ y, width, height }));
   }, []);
 
   return (
-    <View ref={space} className="flex-1" onLayout={(event) => setSize(event.nativeEvent.layout)}>
+    <View ref={view} className="flex-1" onLayout={(event) => setSpace(event.nativeEvent.layout)}>
       <View className="absolute inset-0 justify-center">
-        <Table
-          {...play}
-          layout={layout}
-          pieceStyle={preferences.pieceStyle}
-          showCoords={showCoords}
-        />
+        <StayAbove edge={sheetTop} top={y + (height - layout.height) / 2} height={layout.height}>
+          <Table {...play} layout={layout} pieceStyle={pieceStyle} showCoords={showCoords} />
+        </StayAbove>
       </View>
     </View>
   );

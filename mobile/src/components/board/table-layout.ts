@@ -25,6 +25,7 @@ const MIN_MARGIN = 13;
 const MAX_MARGIN = 18;
 const MIN_GAP = 4;
 const MAX_GAP = 10;
+const MIN_STAND_ROOM = sizes.touchTarget + MIN_GAP;
 const MAX_STAND_HEIGHT = 56;
 /** The squares of a real board are this much taller than wide. */
 const TALLEST_CELL = 1.09;
@@ -45,7 +46,7 @@ export interface TableLayout extends Size {
 
 /** The board takes the full width if it can. Spare height goes to cells, then stands, then gaps. */
 export function layOutTable({ width, height }: Size, bottom: Color): TableLayout {
-  const boardRoom = height - 2 * (sizes.touchTarget + MIN_GAP);
+  const boardRoom = height - 2 * MIN_STAND_ROOM;
   const side = Math.min(width, boardRoom);
   const cellWidth = Math.max(1, Math.floor((side - 2 * MIN_MARGIN) / BOARD_SIZE));
   const margin = Math.min(MAX_MARGIN, Math.max(0, side - BOARD_SIZE * cellWidth) / 2);
@@ -53,7 +54,7 @@ export function layOutTable({ width, height }: Size, bottom: Color): TableLayout
   const cellHeight = Math.floor(Math.min(cellRoom, cellWidth * TALLEST_CELL));
   const boardHeight = BOARD_SIZE * cellHeight + 2 * margin;
 
-  const standRoom = Math.floor((height - boardHeight) / 2);
+  const standRoom = Math.max(MIN_STAND_ROOM, Math.floor((height - boardHeight) / 2));
   const standHeight = Math.min(MAX_STAND_HEIGHT, standRoom - MIN_GAP);
   const boardTop = standHeight + Math.min(MAX_GAP, standRoom - standHeight);
   const corner = { x: (width - BOARD_SIZE * cellWidth) / 2, y: boardTop + margin };

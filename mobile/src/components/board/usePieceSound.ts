@@ -1,6 +1,7 @@
 import type { Move } from '@atamakin/shogi';
 import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import click from '@assets/sounds/piece.wav';
 
 async function playFromStart(player: AudioPlayer): Promise<void> {
@@ -21,11 +22,11 @@ export function usePieceSound(lastMove: Move | undefined, soundOn: boolean): voi
     );
   }, []);
 
-  const onLanding = useEffectEvent(() => {
+  const onLanding = useLatestCallback(() => {
     if (soundOn) playFromStart(player).catch(staySilent);
   });
 
   useEffect(() => {
     if (lastMove) onLanding();
-  }, [lastMove]);
+  }, [lastMove, onLanding]);
 }

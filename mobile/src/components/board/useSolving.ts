@@ -1,8 +1,9 @@
 import type { Move } from '@atamakin/shogi';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { boardTimings } from '@/configs/board-theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import {
@@ -68,14 +69,14 @@ export function useSolving(
     if (next !== state) advanceTo(next);
   }
 
-  const reply = useEffectEvent(() => advanceTo(playReply(state)));
+  const reply = useLatestCallback(() => advanceTo(playReply(state)));
 
   // The timer goes with the state that set it, so a reply never lands on another problem.
   useEffect(() => {
     if (state.phase !== 'replying' || paused) return;
-    const timer = setTimeout(() => reply(), boardTimings.replyMs);
+    const timer = setTimeout(reply, boardTimings.replyMs);
     return () => clearTimeout(timer);
-  }, [state, paused]);
+  }, [state, paused, reply]);
 
   return {
     state,

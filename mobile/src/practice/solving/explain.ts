@@ -26,8 +26,9 @@ export function answerLine({ phase, puzzle, played, ahead }: SolvingState): read
   return phase === 'correct' ? [...played, ...ahead] : puzzle.solution;
 }
 
-/** Whether the line ends in a mate that the defender could still put off with useless blocks. */
-export function leavesFutileBlocks(line: readonly Step[]): boolean {
+/** Whether the answer ends in a mate that the defender could still put off with useless blocks. */
+export function leavesFutileBlocks(state: SolvingState): boolean {
+  const line = answerLine(state);
   const end = line[line.length - 1].after;
-  return !isCheckmate(end) && isMateByConvention(end);
+  return state.puzzle.kind === 'tsume' && !isCheckmate(end) && isMateByConvention(end);
 }

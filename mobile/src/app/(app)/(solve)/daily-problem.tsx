@@ -1,0 +1,1 @@
+export { DailyProblemScreen as default } from '@/components/problem/DailyProblemScreen';

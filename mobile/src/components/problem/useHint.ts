@@ -1,0 +1,54 @@
+import { movedRole } from '@atamakin/shogi';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { squareText } from '@/components/board/move-text';
+import { useLanguage } from '@/hooks/useLanguage';
+import type { Language } from '@/i18n/language';
+import type { SolvingState } from '@/practice/solving/judge';
+import type { Step } from '@/practice/solving/line';
+import { originOf, type Spot } from '@/practice/solving/move-input';
+
+interface Hint {
+  text?: string;
+  /** The piece to mark on the board. */
+  spot?: Spot;
+  /** What asking again would give. */
+  offer: 'hint' | 'whichPiece';
+  ask: () => void;
+}
+
+function namePiece({ before, move }: Step, language: Language): string {
+  const role = t(`board.roles.${movedRole(before, move)}`);
+  return move.kind === 'drop'
+    ? t('problem.hintDrop', { role })
+    : t('problem.hintMove', { role, square: squareText(move.from, language) });
+}
+
+/** The editor's words come first, if there are any. After them, a hint names the piece to play. */
+export function useHint(editorsHint: string | null, { phase, ahead }: SolvingState): Hint {
+  const language = useLanguage();
+  const words = editorsHint?.trim() || undefined;
+  const [hasRead, setHasRead] = useState(false);
+  const [askedAbout, setAskedAbout] = useState<Step>();
+  const due = phase === 'toMove' ? ahead[0] : undefined;
+  const pointed = askedAbout === due ? due : undefined;
+  const read = hasRead ? words : undefined;
+
+  function ask(): void {
+    if (words && !hasRead) {
+      setHasRead(true);
+      AccessibilityInfo.announceForAccessibility(words);
+    } else if (due) {
+      setAskedAbout(due);
+      AccessibilityInfo.announceForAccessibility(namePiece(due, language));
+    }
+  }
+
+  return {
+    text: pointed ? namePiece(pointed, language) : read,
+    spot: pointed && originOf(pointed.move),
+    offer: hasRead ? 'whichPiece' : 'hint',
+    ask,
+  };
+}
