@@ -10,12 +10,10 @@ import { FIXED_SPACE_FONT_SCALE } from '@/configs/theme';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { Sight } from '@/practice/solving/move-input';
 import type { PieceStyle } from '@/stores/preferences';
-import { centreOf } from './grid';
 import { PieceImage } from './PieceImage';
-import { clearOf, type TableLayout } from './table-layout';
+import { placeCard, type TableLayout } from './table-layout';
 
-const WIDTH = 264;
-const CLEARANCE = 8;
+const CARD = { width: 264, distance: 8 };
 
 interface Props {
   layout: TableLayout;
@@ -48,8 +46,6 @@ export function PromotionPrompt({
   const { t } = useTranslation();
   const title = t('board.promotion.title');
   const role = movedRole(sight.position, move);
-  const centred = centreOf(layout.grid, move.to).x - WIDTH / 2;
-  const left = Math.max(CLEARANCE, Math.min(centred, layout.width - WIDTH - CLEARANCE));
   const choices = [
     { promote: true, face: promotedRole(role) ?? role, label: t('board.promotion.accept') },
     { promote: false, face: role, label: t('board.promotion.decline') },
@@ -61,10 +57,9 @@ export function PromotionPrompt({
 
   return (
     <View
-      testID="promotion-prompt"
       onAccessibilityEscape={sight.hidden ? undefined : onCancel}
       className="absolute rounded-card border border-edge bg-white px-3 pb-3"
-      style={{ width: WIDTH, left, ...clearOf(layout, move.to, CLEARANCE) }}
+      style={placeCard(layout, move.to, CARD)}
     >
       <View className="h-11 flex-row items-center justify-between">
         <Text

@@ -1,9 +1,7 @@
 import { isSameMove, opposite, type Move, type Position } from '@atamakin/shogi';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Notice } from '@/components/ui/Notice';
 import type { Verdict } from '@/practice/solving/judge';
 import type { Spot } from '@/practice/solving/move-input';
 import type { PieceStyle } from '@/stores/preferences';
@@ -12,10 +10,11 @@ import { LiftedPiece } from './LiftedPiece';
 import { PieceLayer } from './PieceLayer';
 import { PieceStand, rolesOnStand } from './PieceStand';
 import { PromotionPrompt } from './PromotionPrompt';
+import { RefusalNotice } from './RefusalNotice';
 import { Shake } from './Shake';
 import { marksOf } from './square-marks';
 import { SquareLayer } from './SquareLayer';
-import { clearOf, spotAt, type TableLayout } from './table-layout';
+import { spotAt, type TableLayout } from './table-layout';
 import { useMoveInput } from './useMoveInput';
 import { usePieceDrag } from './usePieceDrag';
 import { VerdictBadge } from './VerdictBadge';
@@ -51,7 +50,6 @@ export function Table({
   hidden = false,
   onMove,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const { grid, width, height } = layout;
   const sight = useMemo(() => ({ position, hidden }), [position, hidden]);
   const { intent, selected, lifted, carried, ...input } = useMoveInput(sight, onMove);
@@ -116,13 +114,7 @@ export function Table({
         />
       )}
       {intent.kind === 'refuse' && (
-        <View
-          pointerEvents="none"
-          className="absolute inset-x-6"
-          style={clearOf(layout, intent.to, 2.5 * grid.cellHeight)}
-        >
-          <Notice tone="wrong" message={t(`board.refusals.${intent.reason}`)} />
-        </View>
+        <RefusalNotice layout={layout} square={intent.to} reason={intent.reason} />
       )}
     </Shake>
   );

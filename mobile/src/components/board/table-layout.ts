@@ -11,15 +11,7 @@ import {
 } from '@atamakin/shogi';
 import { sizes } from '@/configs/theme';
 import type { Spot } from '@/practice/solving/move-input';
-import {
-  BOARD_SIZE,
-  centreOf,
-  cornerOf,
-  squareIn,
-  WHOLE_BOARD,
-  type Grid,
-  type Point,
-} from './grid';
+import { BOARD_SIZE, centreOf, squareIn, WHOLE_BOARD, type Grid, type Point } from './grid';
 
 const MIN_MARGIN = 13;
 const MAX_MARGIN = 18;
@@ -102,14 +94,24 @@ export function departureOf(layout: TableLayout, after: Position, move: Move): P
   };
 }
 
-/** Places a card in the roomier half of the table, `distance` clear of a square's row. */
-export function clearOf(
+interface Card {
+  readonly width: number;
+  /** How far it keeps from the square's row. */
+  readonly distance: number;
+}
+
+type CardPlace = { left: number; width: number } & ({ top: number } | { bottom: number });
+
+/** Places a card above or below a square, whichever has more room, and within the table's sides. */
+export function placeCard(
   layout: TableLayout,
   square: Square,
-  distance: number,
-): { top: number } | { bottom: number } {
-  const { y } = cornerOf(layout.grid, square);
-  return y < layout.height / 2
-    ? { top: y + layout.grid.cellHeight + distance }
-    : { bottom: layout.height - y + distance };
+  { width, distance }: Card,
+): CardPlace {
+  const { x, y } = centreOf(layout.grid, square);
+  const left = Math.max(STAND_INSET, Math.min(x - width / 2, layout.width - width - STAND_INSET));
+  const offset = layout.grid.cellHeight / 2 + distance;
+  return y <= layout.height / 2
+    ? { left, width, top: y + offset }
+    : { left, width, bottom: layout.height - y + offset };
 }
