@@ -3,7 +3,7 @@ import { listChecks } from '../core/checks';
 import { decodeMove, encodeMove } from '../core/move-code';
 import type { Move } from '../move';
 import type { Position } from '../position';
-import { playOutMate } from './line';
+import { mainLine } from './line';
 import { runSearch, type SearchOptions, type SearchResult } from './run-search';
 import { NO_MATE } from './search';
 
@@ -32,7 +32,7 @@ export function findMate(position: Position, options: SearchOptions): MateResult
   return runSearch(position, options, (search): Mate | NoMate => {
     const length = search.attackLength(options.maxLength);
     if (length === NO_MATE) return { status: 'none' };
-    return { status: 'mate', length, line: playOutMate(search, length) };
+    return { status: 'mate', length, line: mainLine(search, length) };
   });
 }
 
@@ -44,7 +44,7 @@ export function findMateWith(position: Position, move: Move, options: SearchOpti
     const length = search.lengthWithCheck(check, options.maxLength);
     if (length === NO_MATE) return { status: 'none' };
     search.variation.play(check);
-    return { status: 'mate', length, line: [move, ...playOutMate(search, length - 1)] };
+    return { status: 'mate', length, line: [move, ...mainLine(search, length - 1)] };
   });
 }
 

@@ -3,7 +3,7 @@ import { decodeMove, NO_MOVE, type MoveCode } from '../core/move-code';
 import type { Move } from '../move';
 import type { Position } from '../position';
 import { isCheck, isCheckmate } from '../rules';
-import { longestReplies, playOutMate } from './line';
+import { longestReplies, mainLine } from './line';
 import { naturalReplies } from './ordering';
 import { runSearch, withinBudget, type SearchOptions, type SearchResult } from './run-search';
 import { NO_MATE, type MateSearch } from './search';
@@ -18,7 +18,7 @@ type Defence =
   /** Every reply is mated in time. */
   | {
       readonly status: 'delays';
-      /** The most natural of `replies`. */
+      /** The one of `replies` that `line` starts with. */
       readonly reply: Move;
       /** Every longest defence. */
       readonly replies: Move[];
@@ -45,13 +45,8 @@ export function findDefence(position: Position, options: SearchOptions): Defence
       return { status: 'escapes', reply: decodeMove(bestEscape(search, limit)) };
     if (length === 0) return { status: 'mated', onlyFutileInterpositions: !isCheckmate(position) };
     const replies = longestReplies(search, length).map(decodeMove);
-    return {
-      status: 'delays',
-      reply: replies[0],
-      replies,
-      length,
-      line: playOutMate(search, length),
-    };
+    const line = mainLine(search, length);
+    return { status: 'delays', reply: line[0], replies, length, line };
   });
 }
 
