@@ -1,6 +1,6 @@
 // Names the rule that a move or a position breaks.
 import { canTakeKing, reaches } from './core/attacks';
-import { boardAfter, type Board } from './core/board';
+import { boardAfter, locateKings, type Board } from './core/board';
 import { isPawnDropMate } from './core/evasions';
 import { encodeMove } from './core/move-code';
 import { EMPTY, KINDS, SIDES } from './core/piece-code';
@@ -47,6 +47,8 @@ export function tryMove(board: Board, move: Move): Board | IllegalMoveReason {
   const reason = move.kind === 'drop' ? whyNotDropped(board, move) : whyNotMoved(board, move);
   if (reason) return reason;
   const next = boardAfter(board, encodeMove(move));
+  // A king can be taken only in an illegal position, but play must stay coherent even there.
+  if (move.to === board.enemyKing) locateKings(next);
   if (canTakeKing(next)) return 'kingInCheck';
   const dropsPawn = move.kind === 'drop' && move.role === 'pawn';
   return dropsPawn && isPawnDropMate(board, move.to) ? 'pawnDropMate' : next;
