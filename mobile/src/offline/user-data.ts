@@ -1,5 +1,7 @@
 import type { Settings, User } from '@atamakin/models';
 import type { AxiosInstance } from 'axios';
+import type { StoreApi } from 'zustand/vanilla';
+import { openPreferences, type Preferences } from '@/stores/preferences';
 import { refreshDownloads } from './content/downloads';
 import { Library } from './content/library';
 import { fetchAhead, forgetFreeLookups } from './content/lookups';
@@ -28,6 +30,7 @@ export interface UserData {
   queryScope: string;
   records: Records['store'];
   profile: Profile['store'];
+  preferences: StoreApi<Preferences>;
   subscription: Subscription;
   library: Library;
   practiceActions: PracticeActions;
@@ -55,9 +58,10 @@ export async function openUserData(
     makeRoom: () => shelf.evictOldest(),
     onSaveFailed: device.onSaveFailed,
   });
-  const [records, profile, subscription] = await Promise.all([
+  const [records, profile, preferences, subscription] = await Promise.all([
     Records.open(storage, saver),
     openProfile(storage, saver, http, user),
+    openPreferences(storage, saver),
     Subscription.open(storage, { saver, http, device }),
     shelf.open(),
   ]);
@@ -109,6 +113,7 @@ export async function openUserData(
     queryScope: device.newId(),
     records: records.store,
     profile: profile.store,
+    preferences,
     subscription,
     library,
     practiceActions,

@@ -12,6 +12,7 @@ export function ResultBanner({ result, timeMs }: Outcome): ReactElement {
   const { t } = useTranslation();
   const { icon: Icon, tone } = RESULT_LOOKS[result];
   const label = t(`drills.results.${result}`);
+  const time = formatDuration(timeMs);
 
   // The board itself announces the verdict on a move.
   useEffect(() => {
@@ -23,6 +24,7 @@ export function ResultBanner({ result, timeMs }: Outcome): ReactElement {
   return (
     <View
       accessible
+      aria-label={`${label}, ${time}`}
       className="flex-1 flex-row items-center gap-3 rounded-card px-4"
       style={{ backgroundColor: tones[tone].tint }}
     >
@@ -36,7 +38,7 @@ export function ResultBanner({ result, timeMs }: Outcome): ReactElement {
         {label}
       </Text>
       <Text variant="row" color={tone} maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}>
-        {formatDuration(timeMs)}
+        {time}
       </Text>
     </View>
   );

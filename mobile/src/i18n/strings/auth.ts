@@ -1,5 +1,50 @@
 import type { Translated } from '../translated';
 
-export const en = {};
+export const en = {
+  tagline: 'See the mate. One problem at a time.',
+  pitch: 'Tsume and tesuji for every day, even without a signal.',
+  signUp: 'Create account',
+  signIn: 'Sign in',
+  signUpTitle: 'Create your account',
+  signInTitle: 'Welcome back',
+  email: 'E-mail',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  emailInvalid: 'Enter an address like name@example.com',
+  passwordLength: 'Use {{min}} to {{max}} characters',
+  passwordHelp: "At least {{min}} characters. Keep it safe: it can't be reset.",
+  offline: 'Connect to sign in',
+  badCredentials: "That e-mail and password don't match an account",
+  emailTaken: 'That e-mail is already in use. Try signing in.',
+  throttled: 'Too many tries. Wait a few minutes and try again.',
+  failed: "Couldn't sign you in. Try again in a moment.",
+  expired: 'You were signed out. Sign in again: your records are still on this phone.',
+  unreadable: "This phone's storage couldn't be read. Restart the app, or sign in again.",
+  deleted: 'Your account is being deleted. If you subscribed, also cancel in the store.',
+};
 
-export const ja: Translated<typeof en> = {};
+export const ja: Translated<typeof en> = {
+  tagline: '一問ずつ、詰みが見えてくる。',
+  pitch: '詰将棋と手筋を、毎日どこでも。',
+  signUp: 'アカウントを作成',
+  signIn: 'ログイン',
+  signUpTitle: 'はじめましょう',
+  signInTitle: 'おかえりなさい',
+  email: 'メールアドレス',
+  password: 'パスワード',
+  showPassword: 'パスワードを表示',
+  hidePassword: 'パスワードを隠す',
+  emailInvalid: 'name@example.com の形式で入力してください',
+  passwordLength: '{{min}}〜{{max}}文字で入力してください',
+  passwordHelp: '{{min}}文字以上。再設定はできないため、大切に保管してください。',
+  offline: 'ログインするには接続してください',
+  badCredentials: 'メールアドレスまたはパスワードが違います',
+  emailTaken: 'このメールアドレスは登録済みです。ログインをお試しください。',
+  throttled: '試行回数が多すぎます。数分後にお試しください。',
+  failed: 'ログインできませんでした。しばらくしてからお試しください。',
+  expired: 'ログアウトされました。記録は端末に残っています。もう一度ログインしてください。',
+  unreadable:
+    '端末のデータを読み込めませんでした。アプリを再起動するか、再度ログインしてください。',
+  deleted: 'アカウントの削除を受け付けました。購読中の場合は、ストアでも解約してください。',
+};
