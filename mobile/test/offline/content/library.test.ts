@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { downloadEverything } from '@/offline/content/downloads';
-import { FREE, FREE_COLUMN, idOf, PREMIUM, PROBLEM } from '../support/content';
+import { FREE, FREE_COLUMN, PREMIUM, PROBLEM } from '../support/content';
 import { setUpWorld } from '../support/world';
 
 const world = setUpWorld();
@@ -89,9 +89,7 @@ describe('a kept collection', () => {
   test("is read back when it is larger than Android's row limit", async () => {
     const phone = await world.signedInPhone();
     const long = { ...PROBLEM, explanation: '詰'.repeat(1000) };
-    phone.link.rewrite(ROUTE, () =>
-      Array.from({ length: 1000 }, (_, index) => ({ ...long, id: idOf(7, index) })),
-    );
+    phone.link.rewrite(ROUTE, () => Array(1000).fill(long));
 
     await phone.data.library.refreshCollection(FREE.id);
 

@@ -31,7 +31,7 @@ describe('on one phone', () => {
 
   test('answers limit for a 501st item', async () => {
     const { phone, note } = await phoneWithNotes();
-    POOL.problems.slice(0, 500).forEach((problem) => phone.addToNote(note, problem));
+    POOL.problems.forEach((problem) => phone.addToNote(note, problem));
 
     expect(phone.addToNote(note)).toEqual({ status: 'limit' });
   });
@@ -79,7 +79,7 @@ describe('on one phone', () => {
   test('swaps an item of a full note offline without a refusal', async () => {
     const { phone, note } = await phoneWithNotes();
     phone.notes.removeItem(phone.addToNote(note).item.id);
-    const added = POOL.problems.slice(0, 500).map((problem) => phone.addToNote(note, problem));
+    const added = POOL.problems.map((problem) => phone.addToNote(note, problem));
     await phone.settle();
     phone.link.cut();
     phone.notes.removeItem(added[0].item.id);

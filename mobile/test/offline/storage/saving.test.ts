@@ -35,7 +35,7 @@ test('writes as much for one attempt with 5,050 stored as with 50', async () => 
 test('reads back full notes of the longest memos', async () => {
   const phone = await offlinePhone();
   const notes = ['First', 'Second'].map((name) => phone.notes.createNote(name).note);
-  const problems = POOL.problems.slice(0, 500);
+  const { problems } = POOL;
   notes.forEach((note) =>
     problems.forEach((problem) => phone.addToNote(note, problem, '𠮷'.repeat(500))),
   );

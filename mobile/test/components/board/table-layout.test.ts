@@ -1,0 +1,69 @@
+import { HAND_ROLES, parseSquare, SQUARES } from '@atamakin/shogi';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { centreOf, cornerOf } from '@/components/board/grid';
+import { layOutTable, placeCard, spotAt } from '@/components/board/table-layout';
+
+/** What a 360 × 640 phone leaves between the instruction and the buttons. */
+const SMALL_PHONE = { width: 360, height: 456 };
+const layout = layOutTable(SMALL_PHONE, 'sente');
+const spaces = fc.record({
+  width: fc.integer({ min: 320, max: 800 }),
+  height: fc.integer({ min: 300, max: 1100 }),
+});
+const sides = fc.constantFrom('sente', 'gote');
+
+describe('on a small phone', () => {
+  test('the board takes the full width', () => {
+    expect(9 * layout.grid.cellWidth + 2 * layout.grid.margin).toBe(360);
+  });
+
+  test('a hand piece is large enough for a thumb', () => {
+    expect(Math.min(layout.slotWidth, layout.standHeight)).toBeGreaterThanOrEqual(44);
+  });
+
+  test.each(['1a', '9a', '1i', '9i'])('a card beside %s stays on the screen', (name) => {
+    const { left, width } = placeCard(layout, parseSquare(name), { width: 264, distance: 8 });
+
+    expect(Math.min(left, 360 - left - width)).toBeGreaterThanOrEqual(0);
+  });
+
+  test('a card leaves the tapped square uncovered', () => {
+    const square = parseSquare('5c');
+
+    const { top } = placeCard(layout, square, { width: 264, distance: 8 });
+
+    expect(top).toBeGreaterThan(cornerOf(layout.grid, square).y + layout.grid.cellHeight);
+  });
+});
+
+test('the table fits any space', () => {
+  const property = fc.property(spaces, (space) => {
+    expect(layOutTable(space, 'sente').height).toBeLessThanOrEqual(space.height);
+  });
+  fc.assert(property, { seed: 20270107 });
+});
+
+test("a touch on a square's centre finds that square, from either side", () => {
+  const property = fc.property(
+    spaces,
+    sides,
+    fc.constantFrom(...SQUARES),
+    (space, bottom, square) => {
+      const table = layOutTable(space, bottom);
+
+      expect(spotAt(table, HAND_ROLES, centreOf(table.grid, square))).toBe(square);
+    },
+  );
+  fc.assert(property, { seed: 20270107 });
+});
+
+test('gote sees 1i at the top left', () => {
+  const { grid } = layOutTable(SMALL_PHONE, 'gote');
+
+  expect(cornerOf(grid, parseSquare('1i'))).toEqual(grid.corner);
+});
+
+test("a touch on the opponent's stand finds nothing", () => {
+  expect(spotAt(layout, HAND_ROLES, { x: 60, y: 20 })).toBeUndefined();
+});

@@ -1,0 +1,44 @@
+import { act, screen } from '@testing-library/react-native';
+import { LIMITS } from '@atamakin/models';
+import { COUNT_IN_MS } from '@/practice/drills/drill';
+import { createAccount } from '../support/accounts';
+import { press } from '../support/app';
+
+afterEach(() => void jest.useRealTimers());
+
+export async function letTimePass(milliseconds) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Presses Start. From here on, the clock moves only by `letTimePass`. */
+export async function startCountIn() {
+  await screen.findByRole('button', { name: 'Start' });
+  jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'] });
+  await press('Start');
+}
+
+export async function startDrill() {
+  await startCountIn();
+  await letTimePass(COUNT_IN_MS);
+}
+
+export function tapSquare(name) {
+  return press(new RegExp(`^${name}(,|$)`));
+}
+
+export async function dropPiece(role, square) {
+  await press(new RegExp(`^Your ${role} in hand`));
+  await tapSquare(square);
+}
+
+/** A new account to which another device has uploaded these records. */
+export async function accountWith({ sessions = [], attempts = [], subscribed = false }) {
+  const account = await createAccount({ subscribed });
+  for (let start = 0; start < sessions.length; start += LIMITS.batchRows) {
+    await account.api.post('/v1/sync', {
+      sessions: sessions.slice(start, start + LIMITS.batchRows),
+    });
+  }
+  await account.api.post('/v1/sync', { attempts });
+  return account;
+}

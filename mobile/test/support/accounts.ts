@@ -1,0 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import { createHttp } from '@/configs/axios';
+import { FakeBilling } from '../../../dev/phone/fake-billing';
+import { apiUrl } from './server';
+
+export function newCredentials() {
+  return { email: `${randomUUID()}@example.com`, password: 'a long password' };
+}
+
+/** A new account on the server. Its `api` is an axios client that acts as another device. */
+export async function createAccount({ subscribed = false } = {}) {
+  const credentials = newCredentials();
+  const { data } = await createHttp(apiUrl()).post('/v1/auth/sign-up', credentials);
+  const api = createHttp(apiUrl(), { token: data.token });
+  if (subscribed) await api.post('/v1/entitlement', new FakeBilling().pay());
+  return { ...credentials, token: data.token, user: data.user, api };
+}
