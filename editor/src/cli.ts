@@ -1,5 +1,6 @@
+import { availableParallelism } from 'node:os';
 import { DEFAULT_NODE_BUDGET, MAX_MATE_LENGTH } from '@atamakin/shogi';
-import { Command, InvalidArgumentError, Option } from 'commander';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { InputError } from './input-error';
 
 const LIBRARY_FILES = 'collection (.json) and column (.md) files; all of content/ by default';
@@ -50,6 +51,15 @@ program
   .option('--sort-order <number>', 'its place in the Library', wholeNumber(0, 1e6), 0)
   .option('--free', 'open it to learners who do not subscribe')
   .action(async (files, options) => (await import('./import/verb')).importFiles(files, options));
+
+program
+  .command('compose')
+  .description('compose our own problems, and write their collections into content/')
+  .addArgument(new Argument('<kind>').choices(['tsume', 'tesuji']))
+  .option('--seed <number>', 'where the search starts from', wholeNumber(0, 1e9), 1)
+  .option('--workers <count>', 'how many cores to use', wholeNumber(1, 256), availableParallelism())
+  .option('--work-dir <folder>', 'keeps finished work for the next run (default: .cache/compose)')
+  .action(async (kind, options) => (await import('./compose/verb')).compose(kind, options));
 
 program
   .command('load')
