@@ -1,5 +1,64 @@
 import type { Translated } from '../translated';
 
-export const en = {};
+export const en = {
+  tags: { strong: 'Strong', weak: 'Weak' },
+  items_one: '{{count}} item',
+  items_other: '{{count}} items',
+  newNote: 'New note',
+  tooMany: 'You can keep up to {{limit}} notes. Delete one to make room.',
+  form: {
+    name: 'Note name',
+    nameExample: 'e.g. Weak silvers',
+    nameMissing: 'Give the note a name.',
+    memo: 'Memo',
+    memoPrompt: 'What to remember (optional)',
+    length: '{{length}} / {{limit}}',
+    tooLong: 'Use up to {{limit}} characters. This has {{length}}.',
+    unstorable: "This has a character that can't be saved. Retype what you pasted.",
+    discardTitle: 'Discard your changes?',
+    discardMessage: "What you entered hasn't been saved.",
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  add: {
+    title: 'Add to My Note',
+    choose: 'Add to',
+    firstName: 'My problems',
+    createAndAdd: 'Create and add',
+    added: 'Added to “{{name}}”',
+    duplicate: 'Already in this note',
+    limit: 'This note is full ({{limit}} items)',
+    gone: 'That note was deleted. Choose another.',
+  },
+};
 
-export const ja: Translated<typeof en> = {};
+export const ja: Translated<typeof en> = {
+  tags: { strong: '得意', weak: '苦手' },
+  items_other: '{{count}}問',
+  newNote: '新しいノート',
+  tooMany: 'ノートは{{limit}}冊までです。新しく作るには1冊削除してください。',
+  form: {
+    name: 'ノートの名前',
+    nameExample: '例：苦手な銀の詰み',
+    nameMissing: '名前を入力してください。',
+    memo: 'メモ',
+    memoPrompt: '覚えておきたいこと（任意）',
+    length: '{{length}} / {{limit}}',
+    tooLong: '{{limit}}文字以内で入力してください（現在{{length}}文字）。',
+    unstorable: '保存できない文字があります。貼り付けた部分を入力し直してください。',
+    discardTitle: '変更を破棄しますか？',
+    discardMessage: '入力した内容はまだ保存されていません。',
+    discard: '破棄',
+    keepEditing: '編集を続ける',
+  },
+  add: {
+    title: 'マイノートに追加',
+    choose: '追加先',
+    firstName: '復習ノート',
+    createAndAdd: '作成して追加',
+    added: '「{{name}}」に追加しました',
+    duplicate: 'このノートに追加済みです',
+    limit: 'このノートは上限の{{limit}}問です',
+    gone: 'このノートは削除されました。別のノートを選んでください。',
+  },
+};

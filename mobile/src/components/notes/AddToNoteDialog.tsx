@@ -1,0 +1,78 @@
+import { LIMITS, type NoteCollection, type NoteTag } from '@atamakin/models';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/toast';
+import { useNoteActions, useNotes } from '@/hooks/useNotes';
+import { FormDialog } from './FormDialog';
+import { useItemForm, useNameForm, type ItemValues } from './forms';
+import { ItemFields } from './ItemFields';
+import { NameField } from './NameField';
+import { NoteChoices } from './NoteChoices';
+
+interface Props {
+  problemId: string;
+  suggestedTag: NoteTag;
+  onClose: () => void;
+}
+
+/** A tap on a note adds the problem to it. A user with no notes is offered a first one, ready named. */
+export function AddToNoteDialog({ problemId, suggestedTag, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { collections } = useNotes();
+  const { createNote, addItem } = useNoteActions();
+  const isFirst = collections.length === 0;
+  const [naming, setNaming] = useState(isFirst);
+  const [refusal, setRefusal] = useState<string>();
+  const nameForm = useNameForm(isFirst ? t('notes.add.firstName') : '');
+  const itemForm = useItemForm({ tag: suggestedTag, memo: '' });
+  const typed = { ...nameForm.formState.dirtyFields, ...itemForm.formState.dirtyFields };
+  const tooMany = t('notes.tooMany', { limit: LIMITS.noteCollections });
+
+  function add(note: NoteCollection, values: ItemValues): void {
+    const { status } = addItem(note.id, { ...values, problemId });
+    if (status !== 'added')
+      return setRefusal(t(`notes.add.${status}`, { limit: LIMITS.itemsPerNote }));
+    onClose();
+    showToast('success', t('notes.add.added', { name: note.name }));
+  }
+
+  function createAndAdd(name: string, values: ItemValues): void {
+    const result = createNote(name);
+    if (result.status === 'created') add(result.note, values);
+    else setRefusal(tooMany);
+  }
+
+  function startNaming(): void {
+    const hasRoom = collections.length < LIMITS.noteCollections;
+    setNaming(hasRoom);
+    setRefusal(hasRoom ? undefined : tooMany);
+  }
+
+  const submitNew = nameForm.handleSubmit(({ name }) =>
+    itemForm.handleSubmit((values) => createAndAdd(name, values))(),
+  );
+
+  return (
+    <FormDialog
+      title={t('notes.add.title')}
+      confirm={
+        naming
+          ? { label: t('notes.add.createAndAdd'), onPress: submitNew }
+          : { label: t('notes.newNote'), variant: 'light', onPress: startNaming }
+      }
+      hasChanges={Boolean(typed.name || typed.memo)}
+      onClose={onClose}
+    >
+      {naming && <NameField control={nameForm.control} autoFocus={!isFirst} onSubmit={submitNew} />}
+      <ItemFields control={itemForm.control} />
+      {!naming && (
+        <NoteChoices
+          problemId={problemId}
+          onChoose={(note) => itemForm.handleSubmit((values) => add(note, values))()}
+        />
+      )}
+      {refusal !== undefined && <Notice tone="amber" message={refusal} />}
+    </FormDialog>
+  );
+}
