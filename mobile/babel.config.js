@@ -1,3 +1,7 @@
 module.exports = {
-  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  presets: [
+    // zustand's ES module build reads import.meta.
+    ['babel-preset-expo', { jsxImportSource: 'nativewind', unstable_transformImportMeta: true }],
+    'nativewind/babel',
+  ],
 };
