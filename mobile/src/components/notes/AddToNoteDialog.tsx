@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/toast';
 import { useNoteActions, useNotes } from '@/hooks/useNotes';
-import { FormDialog } from './FormDialog';
-import { useItemForm, useNameForm, type ItemValues } from './forms';
-import { ItemFields } from './ItemFields';
-import { NameField } from './NameField';
+import { FormDialog } from './form/FormDialog';
+import { useItemForm, useNameForm, type ItemValues } from './form/useNoteForms';
+import { ItemFields } from './form/ItemFields';
+import { NameField } from './form/NameField';
 import { NoteChoices } from './NoteChoices';
 
 interface Props {
@@ -63,6 +63,7 @@ export function AddToNoteDialog({ problemId, suggestedTag, onClose }: Props): Re
       }
       hasChanges={Boolean(typed.name || typed.memo)}
       onClose={onClose}
+      onBack={naming && !isFirst ? () => setNaming(false) : undefined}
     >
       {naming && <NameField control={nameForm.control} autoFocus={!isFirst} onSubmit={submitNew} />}
       <ItemFields control={itemForm.control} />

@@ -6,7 +6,7 @@ import { z } from 'zod';
 const nameFormSchema = z.object({ name: noteNameSchema });
 export type NameValues = z.infer<typeof nameFormSchema>;
 
-const itemFormSchema = z.object({ tag: noteTagSchema, memo: memoSchema.trim() });
+const itemFormSchema = z.object({ tag: noteTagSchema, memo: z.string().trim().pipe(memoSchema) });
 export type ItemValues = z.infer<typeof itemFormSchema>;
 
 export function useNameForm(name: string): UseFormReturn<NameValues> {

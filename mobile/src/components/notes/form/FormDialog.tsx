@@ -9,6 +9,8 @@ interface Props {
   confirm: ComponentProps<typeof DialogActions>['confirm'];
   hasChanges: boolean;
   onClose: () => void;
+  /** Takes Cancel's place on a form's second step. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
@@ -16,11 +18,23 @@ interface Props {
  * A dialog that asks before it drops changes. The question takes the form's place in the same
  * dialog, so that iOS never has two modals to dismiss at once.
  */
-export function FormDialog({ title, confirm, hasChanges, onClose, children }: Props): ReactElement {
+export function FormDialog({
+  title,
+  confirm,
+  hasChanges,
+  onClose,
+  onBack,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const keepEditing = (): void => setAsking(false);
-  const cancel = hasChanges ? (): void => setAsking(true) : onClose;
+
+  function cancel(): void {
+    if (onBack) onBack();
+    else if (hasChanges) setAsking(true);
+    else onClose();
+  }
 
   if (asking) {
     return (
@@ -37,7 +51,7 @@ export function FormDialog({ title, confirm, hasChanges, onClose, children }: Pr
   return (
     <Dialog title={title} onClose={cancel}>
       {children}
-      <DialogActions confirm={confirm} onCancel={cancel} />
+      <DialogActions confirm={confirm} cancelLabel={onBack && t('common.back')} onCancel={cancel} />
     </Dialog>
   );
 }

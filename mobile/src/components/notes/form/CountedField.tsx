@@ -12,10 +12,10 @@ interface Props extends ComponentProps<typeof Field> {
 /** It has no `maxLength`, which would cut pasted text short and count an emoji as two. */
 export function CountedField({ limit, invalid, ...props }: Props): ReactElement {
   const { t } = useTranslation();
-  const length = countCharacters(props.value);
+  const length = countCharacters(props.value.trim());
 
   function fault(): string {
-    if (props.value.trim() === '') return t('notes.form.nameMissing');
+    if (length === 0) return t('notes.form.nameMissing');
     if (length > limit) return t('notes.form.tooLong', { length, limit });
     return t('notes.form.unstorable');
   }

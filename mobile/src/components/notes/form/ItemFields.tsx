@@ -4,7 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Segments } from '@/components/ui/Segments';
 import { CountedField } from './CountedField';
-import type { ItemValues } from './forms';
+import type { ItemValues } from './useNoteForms';
 
 export function ItemFields({ control }: { control: Control<ItemValues> }): ReactElement {
   const { t } = useTranslation();

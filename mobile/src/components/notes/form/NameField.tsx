@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CountedField } from './CountedField';
-import type { NameValues } from './forms';
+import type { NameValues } from './useNoteForms';
 
 interface Props {
   control: Control<NameValues>;
