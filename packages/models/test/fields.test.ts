@@ -6,12 +6,23 @@ test.each(['0000-01-01', '2030-02-29', '2030-1-1'])('refuses the day %s', (day) 
   expect(daySchema.safeParse(day).success).toBe(false);
 });
 
-test.each(['0000-01-01T00:00:00.000Z', '2030-01-01T00:00:00Z', '2030-01-01T09:00:00.000+09:00'])(
-  'refuses the instant %s',
-  (instant) => {
-    expect(instantSchema.safeParse(instant).success).toBe(false);
-  },
-);
+test.each([
+  '2030-01-01T00:00:00Z',
+  '2030-01-01T09:00:00+09:00',
+  '2029-12-31T19:00:00.000400-05:00',
+])('reads the instant %s into UTC with milliseconds', (instant) => {
+  expect(instantSchema.parse(instant)).toBe('2030-01-01T00:00:00.000Z');
+});
+
+test.each([
+  ['2030-01-01T00:00:00', 'its zone'],
+  ['2030-02-30T00:00:00Z', 'Give a time'],
+  ['yesterday', 'Give a time'],
+  ['0001-01-01T00:00:00+09:00', '0001 to 9999'],
+  ['9999-12-31T23:00:00-09:00', '0001 to 9999'],
+])('refuses the instant %s, saying "%s"', (instant, advice) => {
+  expect(() => instantSchema.parse(instant)).toThrow(advice);
+});
 
 test('accepts exactly the text that is well formed and has no NUL', () => {
   const anyText = fc.string({

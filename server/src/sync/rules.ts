@@ -1,8 +1,6 @@
 import {
   attemptSchema,
   LIMITS,
-  noteCollectionSchema,
-  noteItemSchema,
   sessionSchema,
   type Changes,
   type Upload,
@@ -14,6 +12,7 @@ import { changesOf, startDraft } from './draft';
 import { applyNote, applyNoteItem } from './note-rules';
 import { applyAttempt, applySession } from './practice-rules';
 import { countRows } from './records';
+import { sentItemSchema, sentNoteSchema } from './sent-notes';
 import { SentRows } from './sent-rows';
 
 /** Safe to repeat. A row is answered as saved only after its transaction has committed. */
@@ -27,8 +26,8 @@ export async function saveUpload(
   }
   const sessions = new SentRows(sessionSchema, upload.sessions);
   const attempts = new SentRows(attemptSchema, upload.attempts);
-  const notes = new SentRows(noteCollectionSchema, upload.noteCollections);
-  const items = new SentRows(noteItemSchema, upload.noteItems);
+  const notes = new SentRows(sentNoteSchema, upload.noteCollections);
+  const items = new SentRows(sentItemSchema, upload.noteItems);
   const sent = {
     sessions: sessions.rows,
     attempts: attempts.rows,
