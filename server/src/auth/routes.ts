@@ -4,11 +4,14 @@ import {
   platformCredentialsSchema,
   signedInSchema,
 } from '@atamakin/models';
+import { z } from 'zod';
 import { ignoringBody, NO_CONTENT, replies, type Api } from '../http/api';
 import type { Services } from '../services';
 import { throttleByAddress } from '../throttles/guard';
 import { PUBLIC } from './guard';
 import { issueNonce, signIn, signInWithPlatform, signUp } from './rules';
+
+const anyCredentialsSchema = z.object({ email: z.string(), password: z.string() });
 
 export function authRoutes(api: Api, services: Services): void {
   api.register(async (scope: Api) => {
@@ -39,7 +42,7 @@ function signInRoutes(api: Api, services: Services): void {
 
   api.post(
     '/v1/auth/sign-in',
-    { schema: { ...signsIn, summary: 'Sign in with a password', body: credentialsSchema } },
+    { schema: { ...signsIn, summary: 'Sign in with a password', body: anyCredentialsSchema } },
     ({ body }) => signIn(services, body),
   );
 

@@ -1,4 +1,10 @@
-import type { Credentials, PlatformCredentials, SignedIn, User } from '@atamakin/models';
+import {
+  credentialsSchema,
+  type Credentials,
+  type PlatformCredentials,
+  type SignedIn,
+  type User,
+} from '@atamakin/models';
 import { ApiError } from '../api-error';
 import { createSecret, fingerprint } from '../secrets';
 import type { Services } from '../services';
@@ -29,10 +35,11 @@ export async function signUp(services: Services, credentials: Credentials): Prom
   return issueToken(services, user);
 }
 
-export async function signIn(
-  services: Services,
-  { email, password }: Credentials,
-): Promise<SignedIn> {
+/** Every bad credential gets the same refusal, even one that sign-up would never have taken. */
+export async function signIn(services: Services, typed: Credentials): Promise<SignedIn> {
+  const { data: credentials } = credentialsSchema.safeParse(typed);
+  if (!credentials) throw passwordRefusal();
+  const { email, password } = credentials;
   // Counted before the check, so that guesses sent at the same moment cannot pass the limit.
   await countAgainst(services, 'account', email);
   const account = await services.repositories.accounts.findByIdentity({
@@ -40,11 +47,13 @@ export async function signIn(
     subject: email,
   });
   const isRight = await isRightPassword(password, account?.passwordHash ?? null);
-  if (!account || !isRight || account.user.deletionRequestedAt !== null) {
-    throw new ApiError('badCredentials', 'The e-mail address or the password is wrong');
-  }
+  if (!account || !isRight || account.user.deletionRequestedAt !== null) throw passwordRefusal();
   await forgive(services, 'account', email);
   return issueToken(services, account.user);
+}
+
+function passwordRefusal(): ApiError {
+  return new ApiError('badCredentials', 'The e-mail address or the password is wrong');
 }
 
 export async function issueNonce({ repositories, clock }: Services): Promise<string> {

@@ -60,13 +60,18 @@ describeContract('password sign-in', (api) => {
     expect(reply.status).toBe(200);
   });
 
-  test('answers a wrong password and an unknown address alike', async () => {
+  test.each([
+    ['a wrong password', { password: 'a wrong guess' }],
+    ['a password that is too short', { password: 'short' }],
+    ['an unknown address', { email: 'nobody@example.com' }],
+    ['a malformed address', { email: 'nobody' }],
+  ])('gives the one refusal for %s', async (_flaw, fields) => {
     const { credentials } = await signUp(api.app);
 
-    const [wrongPassword] = await guess(credentials.email, 1);
-
-    expect(wrongPassword).toMatchObject(refusal(401, 'badCredentials'));
-    expect(await signIn(newCredentials())).toEqual(wrongPassword);
+    expect(await signIn({ ...credentials, ...fields })).toMatchObject({
+      status: 401,
+      body: { code: 'badCredentials', message: 'The e-mail address or the password is wrong' },
+    });
   });
 
   test('checks only ten of many simultaneous guesses', async () => {
