@@ -10,7 +10,8 @@ import { dailyRoutes } from './daily/routes';
 import { entitlementRoutes } from './entitlements/routes';
 import { healthRoutes } from './health/routes';
 import { scheduleHousekeeping } from './housekeeping';
-import { handleError } from './http/errors';
+import { drainOnClose } from './http/draining';
+import { describeInvalidRequest, handleError } from './http/errors';
 import { serveOpenApi } from './http/openapi';
 import { serializeError } from './logging';
 import { problemRoutes } from './problems/routes';
@@ -51,6 +52,7 @@ export async function buildApp(
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
     frameworkErrors: handleError,
+    schemaErrorFormatter: describeInvalidRequest,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -62,6 +64,7 @@ export async function buildApp(
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  drainOnClose(app);
   requireSignIn(app, services);
   await serveOpenApi(app);
   for (const addRoutes of RESOURCES) addRoutes(app, services);

@@ -1,6 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { readConfig } from './config';
-import { connectDatabase } from './db/connection';
+import { connectDatabase, requireConnection } from './db/connection';
 import { hasPendingMigrations } from './db/migrations';
 import { describeFailure } from './logging';
 import { buildProductionApp } from './production';
@@ -18,6 +18,7 @@ async function main(): Promise<void> {
     query_timeout: PATIENCE_MS,
     idle_in_transaction_session_timeout: PATIENCE_MS,
   });
+  await requireConnection(db);
   if (await hasPendingMigrations(db)) {
     throw new Error('The database lacks migrations. Run `npm run db:migrate` first.');
   }

@@ -1,10 +1,11 @@
 import { readConfig } from './config';
-import { connectDatabase } from './db/connection';
+import { connectDatabase, requireConnection } from './db/connection';
 import { migrateDatabase } from './db/migrations';
 import { describeFailure } from './logging';
 
 try {
   const db = connectDatabase(readConfig(process.env).DATABASE_URL);
+  await requireConnection(db);
   await migrateDatabase(db);
   await db.$client.end();
   console.log('The database is up to date.');

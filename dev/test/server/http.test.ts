@@ -44,6 +44,24 @@ test.each([
   expect(await learner.get(url)).toMatchObject(expected);
 });
 
+test.each([
+  ['no body', {}],
+  ['an array', { body: [] }],
+  ['a form', { body: 'a=1', headers: { 'content-type': 'application/x-www-form-urlencoded' } }],
+])('asks for a JSON object when it is sent %s', async (_sent, request) => {
+  const { body } = await api.guest.send({ method: 'POST', url: '/v1/auth/sign-up', ...request });
+
+  expect(body).toEqual({ code: 'invalid', message: expect.stringContaining('Send a JSON object') });
+});
+
+test('names the bad field of a request', async () => {
+  const learner = await signUp(api.app);
+
+  const { body } = await learner.get('/v1/daily?from=today');
+
+  expect(body.message).toBe('from: Give a day such as 2027-03-10');
+});
+
 test.each(['application/json', 'application/x-www-form-urlencoded'])(
   'signs out on an empty body that is labelled %s',
   async (type) => {

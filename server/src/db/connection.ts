@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool, type PoolClient, type PoolConfig } from 'pg';
+import { describeFailure } from '../logging';
 
 export type Database = NodePgDatabase & { $client: Pool };
 
@@ -18,6 +19,15 @@ export function connectDatabase(url: string, settings: PoolConfig = {}): Databas
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
   return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+/** Connects now, so that a command with a wrong address ends at once and says what is wrong. */
+export async function requireConnection(db: Database): Promise<void> {
+  try {
+    await db.$client.query('select');
+  } catch (error) {
+    throw new Error(`PostgreSQL at DATABASE_URL cannot be used (${describeFailure(error)}).`);
+  }
 }
 
 /**

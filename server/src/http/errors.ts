@@ -1,5 +1,10 @@
 import type { ErrorBody, ErrorCode } from '@atamakin/models';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchemaValidationError,
+} from 'fastify';
 import { ApiError } from '../api-error';
 
 const STATUS_OF: Record<ErrorCode, number> = {
@@ -17,6 +22,14 @@ const STATUS_OF: Record<ErrorCode, number> = {
   unavailable: 503,
 };
 
+const SEND_JSON = 'Send a JSON object as the body, with Content-Type: application/json';
+
+/** Names the first bad field. Only a body can be wrong as a whole. */
+export function describeInvalidRequest([issue]: FastifySchemaValidationError[]): Error {
+  const field = issue.instancePath.slice(1);
+  return new Error(field === '' ? SEND_JSON : `${field}: ${issue.message}`);
+}
+
 export function handleError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
@@ -33,6 +46,7 @@ function toErrorBody(error: FastifyError | ApiError): ErrorBody {
   if (error instanceof ApiError) return { code: error.code, message };
   const status = error.statusCode ?? 500;
   if (status === 413) return { code: 'tooLarge', message };
+  if (status === 415) return { code: 'invalid', message: SEND_JSON };
   if (status < 500) return { code: 'invalid', message };
   return { code: 'serverError', message: 'The server could not finish this request. Try again' };
 }

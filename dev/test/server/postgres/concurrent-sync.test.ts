@@ -1,8 +1,8 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { setUpPostgresApi } from '../support/api';
 import { signUp, type Client } from '../support/client';
-import { handbook } from '../support/content';
 import { anAttempt, aSession, idsOf, times } from '../support/records';
+import { stallingAttempt, untilWaiting } from '../support/stalls';
 
 const api = setUpPostgresApi();
 
@@ -20,22 +20,6 @@ async function pullThroughout(client: Client, work: Promise<unknown>) {
   }
 }
 
-/** An attempt whose upload stops just before its commit, until `resume` is called. */
-async function stallingAttempt() {
-  const attempt = anAttempt({ problemId: handbook.problems[0].id });
-  const editor = await api.database.db.$client.connect();
-  onTestFinished(() => editor.release(true));
-  await editor.query('begin');
-  await editor.query('select from problems where id = $1 for update', [attempt.problemId]);
-  return { attempt, resume: () => editor.query('commit') };
-}
-
-function untilWaiting(count: number) {
-  const waiting =
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  return expect.poll(() => api.query(waiting), { timeout: 20_000 }).toHaveLength(count);
-}
-
 test('a pull during concurrent uploads sees every record exactly once', async () => {
   const learner = await signUp(api.app);
   const batches = times(40, () => ({
@@ -50,11 +34,11 @@ test('a pull during concurrent uploads sees every record exactly once', async ()
 });
 
 test('a pull does not skip an upload that started first and commits late', async () => {
-  const [learner, slow, quick] = [await signUp(api.app), await stallingAttempt(), anAttempt()];
+  const [learner, slow, quick] = [await signUp(api.app), await stallingAttempt(api), anAttempt()];
   const first = learner.upload({ attempts: [slow.attempt] });
-  await untilWaiting(1);
+  await untilWaiting(api, 1);
   const second = learner.upload({ attempts: [quick] });
-  await untilWaiting(2);
+  await untilWaiting(api, 2);
 
   const { cursor } = await learner.pull();
   await Promise.all([slow.resume(), first, second]);
@@ -66,12 +50,12 @@ test('of two users who upload one id at once, only the first is told that it was
   const [owner, stranger, slow] = [
     await signUp(api.app),
     await signUp(api.app),
-    await stallingAttempt(),
+    await stallingAttempt(api),
   ];
   const first = owner.post('/v1/sync', { attempts: [slow.attempt] });
-  await untilWaiting(1);
+  await untilWaiting(api, 1);
   const second = stranger.post('/v1/sync', { attempts: [anAttempt({ id: slow.attempt.id })] });
-  await untilWaiting(2);
+  await untilWaiting(api, 2);
 
   await slow.resume();
 
