@@ -108,14 +108,16 @@ export function createNoteItemActions(
   return {
     addItem(noteId, { problemId, tag, memo }) {
       if (noteCollections.get(noteId)?.row.deletedAt !== null) return { status: 'gone' };
-      const id = noteItemId(noteId, problemId);
-      const earlier = noteItems.get(id)?.row;
+      // Not found by its derived id, since another client may have given the item any id.
+      const earlier = noteItems
+        .filter((item) => item.noteCollectionId === noteId && item.problemId === problemId)
+        .at(0);
       if (earlier?.deletedAt === null) return { status: 'duplicate' };
       const items = records.store.getState().notes.itemsOf(noteId);
       if (items.length >= LIMITS.itemsPerNote) return { status: 'limit' };
       const stamp = stampAfter(earlier?.updatedAt ?? null, device.now());
       const item = save({
-        id,
+        id: earlier?.id ?? noteItemId(noteId, problemId),
         noteCollectionId: noteId,
         problemId,
         tag,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { POOL, PROBLEM } from '../support/content';
+import { POOL, PROBLEM, UNKNOWN_ID } from '../support/content';
 import { DAY_MS } from '../support/phone';
 import { setUpWorld } from '../support/world';
 
@@ -146,6 +146,19 @@ describe('on two phones', () => {
     await meet(first, second);
 
     expect(first.records.notes.itemsOf(note.id)).toHaveLength(1);
+  });
+
+  test('an item under an id that was not derived is still a duplicate', async () => {
+    const { first, second, note } = await twoPhonesOffline();
+    first.addToNote(note);
+    second.link.rewrite('GET /v1/sync', (page) => ({
+      ...page,
+      noteItems: page.noteItems.map((item) => ({ ...item, id: UNKNOWN_ID })),
+    }));
+
+    await meet(first, second);
+
+    expect(second.addToNote(note)).toEqual({ status: 'duplicate' });
   });
 
   test('a deletion also takes an item added elsewhere', async () => {
