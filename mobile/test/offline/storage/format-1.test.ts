@@ -1,6 +1,7 @@
 // format-1.json is a phone's storage as the first release wrote it. Every release must open it,
 // so it is never regenerated.
 import { describe, expect, test } from 'vitest';
+import { DEFAULT_PREFERENCES } from '@/stores/preferences';
 import { setUpWorld } from '../support/world';
 import stored from './format-1.json';
 
@@ -53,6 +54,26 @@ describe('device storage of format 1 opens with', () => {
       user: { soundOn: false },
       unsent: { soundOn: false },
     });
+  });
+
+  test('its preferences', async () => {
+    const { preferences } = (await launchOnFixture()).data;
+
+    expect(preferences.getState()).toMatchObject({
+      pieceStyle: 'letters',
+      autoAdvance: true,
+      introSeen: true,
+      timeAttack: { answerSec: 20, order: 'unsolvedFirst', count: 'all' },
+      flash: { displaySec: 2, answerSec: 5 },
+    });
+  });
+
+  test('a value for every preference that the app now has', async () => {
+    const { preferences } = (await launchOnFixture()).data;
+
+    expect(Object.keys(preferences.getState())).toEqual(
+      expect.arrayContaining(Object.keys(DEFAULT_PREFERENCES)),
+    );
   });
 
   test('its subscription and unsent proof', async () => {
