@@ -29,12 +29,13 @@ export interface Drafted {
 export function draftProblem(record: ProblemRecord, kind: CollectionKind): Drafted {
   const start = { ...parseSfen(record.sfen), moveNumber: 1 };
   const line = record.moves.map(parseUsi);
-  if (toSfen(start) === INITIAL_SFEN)
+  if (toSfen(start) === INITIAL_SFEN) {
     throw new Error('It is a game from the opening, not a problem.');
+  }
   if (line.length > MAX_SOLUTION_LENGTH) {
     throw new Error(`It has ${line.length} moves, and the limit is ${MAX_SOLUTION_LENGTH}.`);
   }
-  const explanation = record.comments.join('\n');
+  const explanation = record.comments.join('\n').trim();
   return kind === 'tsume'
     ? draftTsume(withRemainingPieces(start), line, explanation)
     : draftTesuji(start, line, explanation);
@@ -68,9 +69,9 @@ function draftTsume(start: Position, given: Move[], explanation: string): Drafte
   const [setupFlaw] = setupFlaws(start);
   refuse(setupFlaw ?? legalityFlaw(start, given));
   const line = given.length > 0 ? given : solvedLine(start);
+  if (line.length % 2 === 0) throw new Error("The line ends on the defender's move.");
   const flaws = [...replayFlaws(stepsOf(start, line))];
   refuse(flaws.find(({ kind }) => kind === 'notCheck' || kind === 'notCheckmate'));
-  if (line.length % 2 === 0) throw new Error("The line ends on the defender's move.");
 
   const { alternatives, unforced, unsettled } = surveyLine(start, line);
   if (unforced.length > 0) {

@@ -1,6 +1,6 @@
 import Encoding from 'encoding-japanese';
 import { isCsa, readCsa, splitCsa } from './csa';
-import { isKakinoki, readKakinoki } from './kakinoki';
+import { isKakinoki, readKakinoki } from './kakinoki/record';
 import type { ProblemRecord } from './record';
 
 /** One problem's place in the input. `read` throws if what stands there cannot be read. */

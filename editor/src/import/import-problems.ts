@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { CollectionKind } from '@atamakin/models';
 import { InputError, messageOf } from '../input-error';
 import type { ProblemDraft } from '../library/collection';
@@ -26,7 +27,7 @@ export async function importProblems(files: string[], kind: CollectionKind): Pro
       unread.push(messageOf(error));
     }
   }
-  const imported = await withProgress('Importing', entries.length, async (advance) =>
+  const imported = await withProgress('Importing', entries.length, (advance) =>
     draftEntries(entries, kind, advance),
   );
   return { ...imported, failures: [...unread, ...imported.failures] };
@@ -34,16 +35,17 @@ export async function importProblems(files: string[], kind: CollectionKind): Pro
 
 function entriesInFile(file: string): Entry[] {
   const entries = entriesOf(file, readBytes(file, MAX_MEGABYTES));
-  if (entries.length === 0)
+  if (entries.length === 0) {
     throw new InputError(`${file}: holds no KIF, KI2, CSA or SFEN position`);
+  }
   return entries;
 }
 
-function draftEntries(
+async function draftEntries(
   entries: Entry[],
   kind: CollectionKind,
   advance: (steps: number) => void,
-): Imported {
+): Promise<Imported> {
   const imported: Imported = { drafts: [], remarks: [], failures: [] };
   const labelBySfen = new Map<string, string>();
   for (const { label, read } of entries) {
@@ -58,6 +60,8 @@ function draftEntries(
       imported.failures.push(`${label}: ${messageOf(error)}`);
     }
     advance(1);
+    // The progress bar is drawn by a timer, which needs a turn of the event loop.
+    await setImmediate();
   }
   return imported;
 }

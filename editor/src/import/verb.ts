@@ -16,6 +16,7 @@ export interface ImportOptions extends Pick<Collection, 'kind' | 'origin' | 'sor
 /** Writes all of the problems or none, since a gap would give the later ones wrong numbers. */
 export async function importFiles(files: string[], options: ImportOptions): Promise<void> {
   const { out, title, kind } = options;
+  if (title?.trim() === '') throw new InputError('--title is blank');
   if (out && existsSync(out)) throw new InputError(`${out}: already exists; move it away first`);
 
   const { drafts, remarks, failures } = await importProblems(files, kind);
