@@ -13,6 +13,10 @@ function wholeNumber(least: number, most: number): (text: string) => number {
   };
 }
 
+const nodesOption = new Option('--nodes <count>', 'positions that one search may examine')
+  .argParser(wholeNumber(1, 1e9))
+  .default(DEFAULT_NODE_BUDGET);
+
 // Each verb is imported when it runs, so that none waits for another's libraries.
 const program = new Command('npm run content --').description("Tools for Atamakin's editors");
 
@@ -23,12 +27,7 @@ program
   )
   .requiredOption('--max <moves>', 'the longest mate to look for', wholeNumber(1, MAX_MATE_LENGTH))
   .option('--strict', 'count futile interpositions too')
-  .option(
-    '--nodes <count>',
-    'positions to examine before answering "unknown"',
-    wholeNumber(1, 1e9),
-    DEFAULT_NODE_BUDGET,
-  )
+  .addOption(nodesOption)
   .action(async (options) => (await import('./solve/verb')).solve(options));
 
 program
@@ -37,6 +36,7 @@ program
   .argument('[files...]', LIBRARY_FILES)
   .option('--database', 'check the rows in the database at DATABASE_URL instead')
   .option('--write-alternatives', 'add every unlisted mate to altFirstMoves')
+  .addOption(nodesOption)
   .action(async (files, options) => (await import('./check/verb')).check(files, options));
 
 program

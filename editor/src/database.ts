@@ -10,18 +10,23 @@ export async function withDatabase<Result>(
   if (!url) throw new InputError('Set DATABASE_URL, like postgres://user@host:5432/atamakin');
   const db = connectDatabase(url);
   try {
-    if (!(await isMigrated(db)))
+    if (!(await isMigrated(db))) {
       throw new InputError('The database is empty: run npm run db:migrate');
+    }
     return await work(db);
   } catch (error) {
     // Drizzle's own message is the whole statement with every value in it.
     if (!(error instanceof DrizzleQueryError)) throw error;
-    throw new InputError(
-      `The database refused, and nothing was changed: ${messageOf(error.cause)}`,
-    );
+    throw new InputError(`The database refused, and nothing was changed: ${reasonOf(error)}`);
   } finally {
     await db.$client.end();
   }
+}
+
+/** PostgreSQL's `detail` shows the row at fault. */
+function reasonOf({ cause }: DrizzleQueryError): string {
+  const detail = cause && 'detail' in cause ? cause.detail : undefined;
+  return detail ? `${messageOf(cause)}\n${detail}` : messageOf(cause);
 }
 
 async function isMigrated(db: Database): Promise<boolean> {

@@ -6,37 +6,31 @@ import { withProgress } from '../progress';
 import type { ProblemReport, ProblemTask } from './problem';
 import { findRepeats } from './repeats';
 
-export interface CheckedProblem {
+export interface CheckedProblem extends ProblemReport {
   collection: CollectionFile;
   problem: Problem;
-  flaws: string[];
-  remarks: string[];
-  missingAlternatives: string[];
 }
 
 /** Starting a thread costs about as much as checking this many problems. */
 const PROBLEMS_WORTH_A_THREAD = 10;
 
 /** One entry for each problem, in order. */
-export async function checkCollections(collections: CollectionFile[]): Promise<CheckedProblem[]> {
+export async function checkCollections(
+  collections: CollectionFile[],
+  nodes?: number,
+): Promise<CheckedProblem[]> {
   const entries = collections.flatMap((collection) =>
     collection.problems.map((problem) => ({ collection, problem })),
   );
   const repeats = findRepeats(collections);
   const reports = await checkOnAllCores(
-    entries.map(({ collection, problem }) => ({ kind: collection.kind, problem })),
+    entries.map(({ collection, problem }) => ({ kind: collection.kind, problem, nodes })),
   );
-
-  return entries.map(({ collection, problem }, index) => {
-    const { findings, missingAlternatives } = reports[index];
-    const flaws: string[] = [];
-    const remarks: string[] = [];
-    for (const { message, isBookConvention } of findings.concat(repeats.get(problem) ?? [])) {
-      if (isBookConvention && collection.origin === 'licensed') remarks.push(message);
-      else flaws.push(message);
-    }
-    return { collection, problem, flaws, remarks, missingAlternatives };
-  });
+  return entries.map((entry, index) => ({
+    ...entry,
+    findings: reports[index].findings.concat(repeats.get(entry.problem) ?? []),
+    missingAlternatives: reports[index].missingAlternatives,
+  }));
 }
 
 async function checkOnAllCores(tasks: ProblemTask[]): Promise<ProblemReport[]> {

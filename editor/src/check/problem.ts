@@ -1,19 +1,15 @@
-import type { Collection, Problem } from '@atamakin/models';
+import type { CollectionKind, Problem } from '@atamakin/models';
 import { COLORS, kingSquare, parseSfen, parseUsi } from '@atamakin/shogi';
-import { messageOf } from '../input-error';
 import { surveyLine } from '../solve/survey';
-import { tsumeFlaws, type Flaw } from '../soundness';
+import { tsumeFlaws, type FlawKind } from '../soundness';
+import { bookConvention, fault, type Finding } from './finding';
 import { whyUnplayable } from './line';
 
-export interface Finding {
-  message: string;
-  /** True of what published books allow. It is only a remark on a licensed collection. */
-  isBookConvention: boolean;
-}
-
 export interface ProblemTask {
-  kind: Collection['kind'];
-  problem: Pick<Problem, 'sfen' | 'mateLength' | 'solution' | 'altFirstMoves'>;
+  kind: CollectionKind;
+  problem: Problem;
+  /** How many positions one question to the solver may examine. */
+  nodes?: number;
 }
 
 export interface ProblemReport {
@@ -22,56 +18,53 @@ export interface ProblemReport {
   missingAlternatives: string[];
 }
 
-export function checkProblem({ kind, problem }: ProblemTask): ProblemReport {
-  if (kind === 'tesuji') return { findings: tesujiFindings(problem), missingAlternatives: [] };
+/** A line with one of these flaws is no solution, so it has no alternatives either. */
+const BROKEN_LINE: FlawKind[] = [
+  'unreadable',
+  'illegalPosition',
+  'defenderHand',
+  'wrongLength',
+  'illegalMove',
+  'notCheck',
+  'notCheckmate',
+  'notForced',
+];
 
-  const flaws = tsumeFlaws(problem);
-  const findings = flaws.map((flaw) => ({
-    message: flaw.message,
-    isBookConvention: flaw.severity === 'departure' || isListedChoice(flaw, problem.altFirstMoves),
+export function checkProblem({ kind, problem, nodes }: ProblemTask): ProblemReport {
+  return kind === 'tsume'
+    ? checkTsume(problem, nodes)
+    : { findings: tesujiFindings(problem), missingAlternatives: [] };
+}
+
+function checkTsume(problem: Problem, nodes: number | undefined): ProblemReport {
+  const { sfen, solution, altFirstMoves, instruction, mateLength } = problem;
+  const flaws = tsumeFlaws(problem, nodes);
+  const findings = flaws.map(({ message, severity, alternatives }) => ({
+    message,
+    isBookConvention: severity === 'departure',
+    alternatives,
   }));
-  const hasOtherMates = flaws.some(
-    (flaw) =>
-      flaw.alternatives.length > 0 ||
-      flaw.kind === 'shorterMate' ||
-      flaw.kind === 'notLongestDefence',
-  );
+  if (flaws.some((flaw) => BROKEN_LINE.includes(flaw.kind))) {
+    return { findings, missingAlternatives: [] };
+  }
+
+  const [, statedLength] = /^mate in (\d+)$/i.exec(instruction) ?? [];
+  if (statedLength && Number(statedLength) !== mateLength) {
+    findings.push(fault(`The instruction is "${instruction}", but mateLength is ${mateLength}.`));
+  }
+  const { alternatives, unsettled } = surveyLine(parseSfen(sfen), solution.map(parseUsi), nodes);
+  const strays = altFirstMoves.filter((move) => ![...alternatives, ...solution].includes(move));
+  if (strays.length > 0 && unsettled.length === 0) {
+    findings.push(fault(`In altFirstMoves, ${strays.join(' or ')} never mates in time.`));
+  }
   return {
-    findings: [...findings, ...misspeltMoves(problem.altFirstMoves)],
-    missingAlternatives: hasOtherMates ? missingAlternatives(problem) : [],
+    findings,
+    missingAlternatives: alternatives.filter((move) => !altFirstMoves.includes(move)),
   };
 }
 
-function fault(message: string): Finding {
-  return { message, isBookConvention: false };
-}
-
-/** A book's second answer does no harm once the app knows to accept it. */
-function isListedChoice({ alternatives }: Flaw, listed: string[]): boolean {
-  return alternatives.length > 0 && alternatives.every((move) => listed.includes(move));
-}
-
-function missingAlternatives({ sfen, solution, altFirstMoves }: ProblemTask['problem']): string[] {
-  const { alternatives } = surveyLine(parseSfen(sfen), solution.map(parseUsi));
-  return alternatives.filter((move) => !altFirstMoves.includes(move));
-}
-
-function misspeltMoves(altFirstMoves: string[]): Finding[] {
-  try {
-    altFirstMoves.forEach(parseUsi);
-    return [];
-  } catch (error) {
-    return [fault(`In altFirstMoves: ${messageOf(error)}.`)];
-  }
-}
-
 /** Whether the line is the best one is the editor's judgement; only its legality is checked. */
-function tesujiFindings({
-  sfen,
-  mateLength,
-  solution,
-  altFirstMoves,
-}: ProblemTask['problem']): Finding[] {
+function tesujiFindings({ sfen, mateLength, solution, altFirstMoves }: Problem): Finding[] {
   const unplayable = whyUnplayable(sfen, solution);
   if (unplayable) return [fault(unplayable)];
 
@@ -84,7 +77,7 @@ function tesujiFindings({
   }
   const start = parseSfen(sfen);
   if (COLORS.some((color) => kingSquare(start, color) === undefined)) {
-    findings.push({ message: 'A king is missing from the board.', isBookConvention: true });
+    findings.push(bookConvention('A king is missing from the board.'));
   }
   return findings;
 }

@@ -1,60 +1,38 @@
-import { withDatabase } from '../database';
 import { InputError } from '../input-error';
-import { checkCollections, type CheckedProblem } from './collections';
-import { columnFlaws } from './columns';
-import { databaseSource, fileSource, type Source } from './sources';
+import { checkSource, type CheckOptions } from './check-source';
+import { fileSource } from './file-source';
+import type { Source } from './source';
 
-export interface CheckOptions {
-  database?: boolean;
-  writeAlternatives?: boolean;
-}
-
-export async function check(files: string[], options: CheckOptions): Promise<void> {
-  if (!options.database) return checkSource(fileSource(files), options);
+export async function check(
+  files: string[],
+  options: CheckOptions & { database?: boolean },
+): Promise<void> {
+  if (!options.database) return printCheck(fileSource(files), options);
   if (files.length > 0) throw new InputError('Give files or --database, not both');
-  return withDatabase(async (db) => checkSource(await databaseSource(db), options));
+
+  // Checking a file should not wait for the database's libraries to load.
+  const { withDatabase } = await import('../database');
+  const { databaseSource } = await import('./database-source');
+  return withDatabase(async (db) => printCheck(await databaseSource(db), options));
 }
 
 /** Standard output gets the flaws alone. Remarks and totals go to standard error. */
-async function checkSource(source: Source, { writeAlternatives }: CheckOptions): Promise<void> {
-  const { collections, columns } = source.library;
-  const checked = await checkCollections(collections);
-  const flawLines = [...checked.flatMap(flawLine), ...columns.flatMap(columnFlaws)];
-  for (const line of checked.flatMap(remarkLine)) console.error(line);
-  for (const line of flawLines) console.log(line);
+async function printCheck(source: Source, options: CheckOptions): Promise<void> {
+  const { flaws, remarks, unlistedMates } = await checkSource(source, options);
+  for (const remark of remarks) console.error(remark);
+  for (const flaw of flaws) console.log(flaw);
 
-  const completed = completedAlternatives(checked);
-  if (writeAlternatives) {
-    await source.saveAlternatives(completed);
-    console.error(`Problems whose alternatives were written: ${completed.size}`);
-  } else if (completed.size > 0) {
+  if (options.writeAlternatives) {
+    console.error(`Problems whose alternatives were written: ${unlistedMates}`);
+  } else if (unlistedMates > 0) {
     console.error(
-      `Problems with unlisted mates: ${completed.size}; --write-alternatives lists them`,
+      `Problems with unlisted mates: ${unlistedMates}; --write-alternatives lists them`,
     );
   }
+  const { collections, columns } = source.library;
+  const problems = collections.flatMap((collection) => collection.problems);
   console.error(
-    `Problems: ${checked.length}, columns: ${columns.length}, flawed: ${flawLines.length}`,
+    `Problems: ${problems.length}, columns: ${columns.length}, flawed: ${flaws.length}`,
   );
-  if (flawLines.length > 0) process.exitCode = 1;
-}
-
-function flawLine({ collection, problem, flaws }: CheckedProblem): string[] {
-  return flaws.length > 0 ? [`${collection.title} #${problem.number}: ${flaws.join(' ')}`] : [];
-}
-
-function remarkLine({ collection, problem, remarks }: CheckedProblem): string[] {
-  const label = `Remark on problem ${problem.number} of ${collection.title}`;
-  return remarks.length > 0 ? [`${label}: ${remarks.join(' ')}`] : [];
-}
-
-/** The whole `altFirstMoves`, by problem id, of the problems that lack some. */
-function completedAlternatives(checked: CheckedProblem[]): Map<string, string[]> {
-  return new Map(
-    checked
-      .filter(({ missingAlternatives }) => missingAlternatives.length > 0)
-      .map(({ problem, missingAlternatives }) => [
-        problem.id,
-        [...problem.altFirstMoves, ...missingAlternatives],
-      ]),
-  );
+  if (flaws.length > 0) process.exitCode = 1;
 }

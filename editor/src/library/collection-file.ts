@@ -1,7 +1,5 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
 import { InputError, messageOf } from '../input-error';
-import { readTextFile } from '../text-file';
+import { readTextFile, writeTextFile } from '../text-file';
 import { collectionFileSchema, type CollectionFile } from './collection';
 import { parseFields } from './fields';
 
@@ -9,14 +7,11 @@ const MAX_MEGABYTES = 50;
 
 /** Throws an InputError that names the file and the fields at fault. */
 export function readCollectionFile(path: string): CollectionFile {
-  return parseFields(
-    collectionFileSchema,
-    parseJson(readTextFile(path, MAX_MEGABYTES), path),
-    path,
-  );
+  return parseFields(collectionFileSchema, readJson(path), path);
 }
 
-function parseJson(text: string, path: string): unknown {
+function readJson(path: string): unknown {
+  const text = readTextFile(path, MAX_MEGABYTES);
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -34,6 +29,18 @@ export function formatCollection({ problems, ...heading }: CollectionFile): stri
 }
 
 export function writeCollectionFile(path: string, collection: CollectionFile): void {
-  mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, formatCollection(collection));
+  writeTextFile(path, formatCollection(collection));
+}
+
+/**
+ * Sets `altFirstMoves` by problem id in a file that `readCollectionFile` has accepted. It edits the
+ * JSON as it now stands, so fields of the editor's own, and edits made meanwhile, are kept.
+ */
+export function writeAlternatives(path: string, movesById: Map<string, string[]>): void {
+  const collection = readJson(path) as CollectionFile;
+  if (!collection.problems.some(({ id }) => movesById.has(id))) return;
+  for (const problem of collection.problems) {
+    problem.altFirstMoves = movesById.get(problem.id) ?? problem.altFirstMoves;
+  }
+  writeCollectionFile(path, collection);
 }

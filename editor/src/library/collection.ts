@@ -30,11 +30,13 @@ function refuseRepeats(problems: Pick<Problem, 'id' | 'number'>[], context: z.Re
 /**
  * A collection with its problems. A daily pool has `listed` false and its level, `beginner` or
  * `advanced`, as its `theme`. `problemCount` and each `collectionId` follow from the rest, so they
- * are worked out afresh on reading.
+ * are worked out afresh on reading. A tsume's missing `mateLength` is filled in as the database does.
  */
 export const collectionFileSchema = collectionSchema
   .omit({ version: true, problemCount: true })
   .extend({
+    title: z.string().regex(/\S/, 'A collection needs a title'),
+    sortOrder: z.int32(),
     theme: collectionFields.theme.default(null),
     listed: collectionFields.listed.default(true),
     translations: collectionFields.translations.default({}),
@@ -43,7 +45,11 @@ export const collectionFileSchema = collectionSchema
   .transform(({ problems, ...heading }) => ({
     ...heading,
     problemCount: problems.length,
-    problems: problems.map((problem): Problem => ({ ...problem, collectionId: heading.id })),
+    problems: problems.map((problem): Problem => ({
+      ...problem,
+      collectionId: heading.id,
+      mateLength: problem.mateLength ?? (heading.kind === 'tsume' ? problem.solution.length : null),
+    })),
   }));
 
 export type CollectionFile = z.infer<typeof collectionFileSchema>;

@@ -11,9 +11,13 @@ export interface Library {
   columns: ColumnFile[];
 }
 
+function hasExtension(path: string, extension: string): boolean {
+  return path.toLowerCase().endsWith(extension);
+}
+
 function filesIn(folder: string, extension: string): string[] {
   const names = existsSync(folder) ? readdirSync(folder).sort() : [];
-  return names.filter((name) => name.endsWith(extension)).map((name) => join(folder, name));
+  return names.filter((name) => hasExtension(name, extension)).map((name) => join(folder, name));
 }
 
 /** Sorts files into collections and columns. No files at all stands for everything in content/. */
@@ -24,8 +28,8 @@ export function libraryPaths(files: string[]): Record<keyof Library, string[]> {
       : [...filesIn(COLLECTIONS_FOLDER, '.json'), ...filesIn(COLUMNS_FOLDER, '.md')];
   const distinct = [...new Set(paths.map(mainColumnPath))];
   return {
-    collections: distinct.filter((path) => !path.endsWith('.md')),
-    columns: distinct.filter((path) => path.endsWith('.md')),
+    collections: distinct.filter((path) => !hasExtension(path, '.md')),
+    columns: distinct.filter((path) => hasExtension(path, '.md')),
   };
 }
 
@@ -33,20 +37,26 @@ export function libraryPaths(files: string[]): Record<keyof Library, string[]> {
 export function readLibrary(files: string[] = []): Library {
   const paths = libraryPaths(files);
   const collections = paths.collections.map(readCollectionFile);
-  refuseSharedIds(collections, paths.collections);
-  return { collections, columns: paths.columns.map(readColumnFile) };
+  const columns = paths.columns.map(readColumnFile);
+  refuseSharedIds(
+    paths.collections,
+    collections.map((collection) => [collection, ...collection.problems]),
+  );
+  refuseSharedIds(
+    paths.columns,
+    columns.map((column) => [column]),
+  );
+  return { collections, columns };
 }
 
 /** A file copied to start another would otherwise overwrite its original when both are loaded. */
-function refuseSharedIds(collections: CollectionFile[], paths: string[]): void {
+function refuseSharedIds(paths: string[], rowsOfEachFile: { id: string }[][]): void {
   const pathById = new Map<string, string>();
-  collections.forEach((collection, index) => {
-    for (const { id } of [collection, ...collection.problems]) {
-      const other = pathById.get(id);
-      if (other !== undefined && other !== paths[index]) {
-        throw new InputError(`${paths[index]}: the id ${id} is also used in ${other}`);
-      }
-      pathById.set(id, paths[index]);
+  paths.forEach((path, index) => {
+    for (const { id } of rowsOfEachFile[index]) {
+      const other = pathById.get(id) ?? path;
+      if (other !== path) throw new InputError(`${path}: the id ${id} is also used in ${other}`);
+      pathById.set(id, path);
     }
   });
 }

@@ -1,13 +1,12 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '@atamakin/server/db/connection';
 import type { collections, columns, problems } from '@atamakin/server/db/schema';
-import { inArray, sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 type ContentTable = typeof collections | typeof problems | typeof columns;
-type Row = ContentTable['$inferInsert'] & { id: string };
+type Row = Record<string, unknown> & { id: string };
 
 export interface Tally {
   added: number;
@@ -15,10 +14,12 @@ export interface Tally {
   unchanged: number;
 }
 
-/** Well inside PostgreSQL's 65,535 parameters a statement. */
-const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 2000;
 
-/** Writes the rows that are new or differ from the stored ones, and touches no other. */
+/**
+ * Writes the rows that are new or differ from the stored ones. It touches no other, so their
+ * versions stay and no phone downloads them again. Every row has the same fields.
+ */
 export async function upsertRows(
   tx: Transaction,
   table: ContentTable,
@@ -28,41 +29,39 @@ export async function upsertRows(
   const tally = { added: 0, changed: 0, unchanged: 0 };
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
-    const stored = await storedById(tx, table, batch);
-    const differing = batch.filter((row) => !isStoredAs(row, stored.get(row.id)));
-    if (differing.length > 0) await writeRows(tx, table, differing);
-
-    const added = batch.length - stored.size;
+    const result = await tx.execute<{ added: number; changed: number }>(upsert(table, batch));
+    const [{ added, changed }] = result.rows;
     tally.added += added;
-    tally.changed += differing.length - added;
-    tally.unchanged += batch.length - differing.length;
+    tally.changed += changed;
+    tally.unchanged += batch.length - added - changed;
     onRowsDone(batch.length);
   }
   return tally;
 }
 
-async function storedById(
-  tx: Transaction,
-  table: ContentTable,
-  rows: Row[],
-): Promise<Map<string, object>> {
-  const ids = rows.map((row) => row.id);
-  const stored = await tx.select().from(table).where(inArray(table.id, ids));
-  return new Map(stored.map((row) => [row.id, row]));
-}
-
-/** Fields that only the database keeps, such as `version`, take no part. */
-function isStoredAs(row: Row, stored: object | undefined): boolean {
-  return isDeepStrictEqual(stored, { ...stored, ...row });
-}
-
-async function writeRows(tx: Transaction, table: ContentTable, rows: Row[]): Promise<void> {
-  const incomingValues = Object.keys(rows[0]).map((field) => [
-    field,
-    sql`excluded.${sql.identifier(toSnakeCase(field))}`,
-  ]);
-  await tx
-    .insert(table)
-    .values(rows)
-    .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(incomingValues) });
+/** The rows travel as one JSON value, which is several times quicker than a parameter a field. */
+function upsert(table: ContentTable, rows: Row[]): SQL {
+  const fields = Object.keys(rows[0]).map((field) => ({ field, column: toSnakeCase(field) }));
+  const json = JSON.stringify(
+    rows.map((row) => Object.fromEntries(fields.map(({ field, column }) => [column, row[field]]))),
+  );
+  const names = fields.map(({ column }) => sql.identifier(column));
+  const columnList = sql.join(names, sql`, `);
+  const storedValues = sql.join(
+    names.map((name) => sql`stored.${name}`),
+    sql`, `,
+  );
+  return sql`
+    with incoming as (
+      select ${columnList} from jsonb_populate_recordset(null::${table}, ${json})
+    ), changed as (
+      update ${table} as stored set (${columnList}) = row(incoming.*) from incoming
+      where stored.id = incoming.id and (${storedValues}) is distinct from row(incoming.*)
+      returning 1
+    ), added as (
+      insert into ${table} (${columnList})
+      select * from incoming where not exists (select from ${table} where id = incoming.id)
+      returning 1
+    )
+    select (select count(*) from added)::int as added, (select count(*) from changed)::int as changed`;
 }

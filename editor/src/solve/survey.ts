@@ -11,12 +11,12 @@ export interface LineSurvey {
 }
 
 /** Asks the solver for every mating move along a legal line. */
-export function surveyLine(start: Position, line: Move[]): LineSurvey {
+export function surveyLine(start: Position, line: Move[], nodeBudget?: number): LineSurvey {
   const alternatives = new Set<string>();
   const unforced: Step[] = [];
   const unsettled: Step[] = [];
   for (const step of stepsOf(start, line).filter(isAttack)) {
-    const result = findMatingMoves(step.before, { maxLength: step.left });
+    const result = findMatingMoves(step.before, { maxLength: step.left, nodeBudget });
     const mating = result.status === 'mate' ? result.moves.map(toUsi) : [];
     const scripted = toUsi(step.move);
     if (result.status === 'unknown') unsettled.push(step);
