@@ -1,0 +1,254 @@
+// Small random changes to a diagram. The result may be illegal: `positionOf` judges it.
+import {
+  COLORS,
+  fileOf,
+  isOnBoard,
+  MOVEMENTS,
+  rankOf,
+  squareAt,
+  type Color,
+  type HandRole,
+  type PlacedPiece,
+  type Role,
+  type Square,
+} from '@atamakin/shogi';
+import { HOME_DEFENDERS, looksOdd } from '../analysis/naturalness';
+import { ATTACKER, DEFENDER, distance, isRanging } from '../board';
+import type { Random } from '../random';
+import { kingIn, type Sketch } from './sketch';
+
+type Edit = (sketch: Sketch, random: Random) => Sketch;
+
+function oddsOf<Name extends Role>(weights: Partial<Record<Name, number>>): [Name, number][] {
+  return Object.entries(weights) as [Name, number][];
+}
+
+const BOARD_ODDS: Record<Color, [Role, number][]> = {
+  [ATTACKER]: oddsOf({
+    pawn: 3,
+    promotedPawn: 2,
+    lance: 2,
+    knight: 3,
+    silver: 4,
+    gold: 3,
+    bishop: 3,
+    rook: 3,
+    horse: 3,
+    dragon: 3,
+  }),
+  [DEFENDER]: oddsOf({
+    pawn: 6,
+    lance: 2,
+    knight: 3,
+    silver: 3,
+    gold: 3,
+    bishop: 1.5,
+    rook: 1.5,
+    horse: 0.5,
+    dragon: 0.3,
+    promotedPawn: 0.3,
+  }),
+};
+const HAND_ODDS = oddsOf<HandRole>({
+  pawn: 1.5,
+  lance: 2,
+  knight: 3,
+  silver: 4,
+  gold: 4,
+  bishop: 2,
+  rook: 2,
+});
+
+function squareNear(centre: Square, reach: number, random: Random): Square {
+  const [file, rank] = [fileOf(centre), rankOf(centre)].map((line) =>
+    random.between(Math.max(line - reach, 1), Math.min(line + reach, 9)),
+  );
+  return squareAt(file, rank);
+}
+
+function pieceNear(king: Square, color: Color, random: Random): PlacedPiece {
+  const role = random.weighted(BOARD_ODDS[color]);
+  const square = squareNear(king, isRanging(role) || role === 'knight' ? 3 : 2, random);
+  const piece = { color, role, square };
+  return looksOdd(piece) && random.chance(0.8) ? pieceNear(king, color, random) : piece;
+}
+
+/** A square from which the piece could reach its own, were the board empty. */
+export function pickOrigin(
+  { color, role, square }: PlacedPiece,
+  random: Random,
+): Square | undefined {
+  const { steps, slides } = MOVEMENTS[role];
+  const direction = random.pick([...steps, ...slides]);
+  const reach =
+    (slides.includes(direction) ? random.between(1, 3) : 1) * (color === ATTACKER ? 1 : -1);
+  const file = fileOf(square) + direction.right * reach;
+  const rank = rankOf(square) + direction.forward * reach;
+  return isOnBoard(file, rank) ? squareAt(file, rank) : undefined;
+}
+
+/** Changes nothing if the piece's square is taken. */
+function withAdded(sketch: Sketch, piece: PlacedPiece): Sketch {
+  const isTaken = sketch.pieces.some(({ square }) => square === piece.square);
+  return isTaken ? sketch : { ...sketch, pieces: [...sketch.pieces, piece] };
+}
+
+const addAttacker: Edit = (sketch, random) =>
+  withAdded(sketch, pieceNear(kingIn(sketch), ATTACKER, random));
+
+export const addDefender: Edit = (sketch, random) => {
+  const king = kingIn(sketch);
+  const homes = random.chance(0.5)
+    ? HOME_DEFENDERS.filter(({ square }) => distance(square, king) <= 2)
+    : [];
+  const defender = homes.length > 0 ? random.pick(homes) : pieceNear(king, DEFENDER, random);
+  return withAdded(sketch, defender);
+};
+
+/** Aims a ranging piece at the king through one other piece: a pin, or a check to uncover. */
+const addLine: Edit = (sketch, random) => {
+  const king = kingIn(sketch);
+  const role = random.pick<Role>(['rook', 'bishop', 'lance', 'dragon', 'horse']);
+  const { right, forward } = random.pick(MOVEMENTS[role].slides);
+  const reach = random.pick([2, 2, 3, 3, 4]);
+  if (!isOnBoard(fileOf(king) + right * reach, rankOf(king) + forward * reach)) return sketch;
+  const along = (steps: number): Square =>
+    squareAt(fileOf(king) + right * steps, rankOf(king) + forward * steps);
+
+  const color = random.pick(COLORS);
+  const screen = {
+    color,
+    role: random.weighted(BOARD_ODDS[color]),
+    square: along(random.between(1, reach - 1)),
+  };
+  return withAdded(withAdded(sketch, screen), { color: ATTACKER, role, square: along(reach) });
+};
+
+/** Makes an edit that swaps one piece, never the king, for whatever `replace` returns. */
+function editOfOnePiece(replace: (piece: PlacedPiece, random: Random) => PlacedPiece[]): Edit {
+  return (sketch, random) => {
+    const { pieces } = sketch;
+    if (pieces.length === 1) return sketch;
+    const index = random.between(1, pieces.length - 1);
+    return { ...sketch, pieces: pieces.toSpliced(index, 1, ...replace(pieces[index], random)) };
+  };
+}
+
+const removePiece = editOfOnePiece(() => []);
+const nudgePiece = editOfOnePiece((piece, random) => [
+  { ...piece, square: squareNear(piece.square, random.between(1, 2), random) },
+]);
+const changeRole = editOfOnePiece((piece, random) => [
+  { ...piece, role: random.weighted(BOARD_ODDS[piece.color]) },
+]);
+const replacePiece = editOfOnePiece(({ square, color }, random) => [
+  pieceNear(square, color, random),
+]);
+
+const nudgeKing: Edit = (sketch, random) => ({
+  ...sketch,
+  pieces: sketch.pieces.with(0, {
+    ...sketch.pieces[0],
+    square: squareNear(kingIn(sketch), 1, random),
+  }),
+});
+
+const addToHand: Edit = (sketch, random) => ({
+  ...sketch,
+  hand: [...sketch.hand, random.weighted(HAND_ODDS)],
+});
+
+const removeFromHand: Edit = (sketch, random) => ({
+  ...sketch,
+  hand: sketch.hand.toSpliced(random.between(0, Math.max(sketch.hand.length - 1, 0)), 1),
+});
+
+const changeHand: Edit = (sketch, random) => addToHand(removeFromHand(sketch, random), random);
+
+/** Moves the whole diagram a step, and may flip it, so that the edges do different work. */
+const slide: Edit = (sketch, random) => {
+  const king = kingIn(sketch);
+  const target = squareNear(king, 1, random);
+  const side = random.pick([1, -1]);
+  const pieces = sketch.pieces.flatMap((piece) => {
+    const file = fileOf(target) + side * (fileOf(piece.square) - fileOf(king));
+    const rank = rankOf(target) + rankOf(piece.square) - rankOf(king);
+    return isOnBoard(file, rank) ? { ...piece, square: squareAt(file, rank) } : [];
+  });
+  return { ...sketch, pieces };
+};
+
+/** Edits after which the same solution may still be playable. */
+const REPAIRS: [Edit, number][] = [
+  [addDefender, 5],
+  [addAttacker, 2],
+  [removePiece, 1],
+  [nudgePiece, 2],
+  [changeRole, 3],
+  [replacePiece, 2],
+];
+
+const TOUCH_UPS: [Edit, number][] = [
+  [changeRole, 3],
+  [nudgePiece, 1],
+  [replacePiece, 4],
+  [(sketch, random) => addDefender(removePiece(sketch, random), random), 3],
+  [(sketch, random) => replacePiece(removePiece(sketch, random), random), 3],
+  [(sketch, random) => addDefender(replacePiece(sketch, random), random), 3],
+];
+
+const MUTATIONS: [Edit, number][] = [
+  [addDefender, 3],
+  [addAttacker, 2],
+  [removePiece, 2],
+  [nudgePiece, 3],
+  [changeRole, 3],
+  [replacePiece, 2],
+  [addLine, 2],
+  [nudgeKing, 1],
+  [addToHand, 1],
+  [removeFromHand, 0.5],
+  [changeHand, 2],
+  [slide, 1.5],
+];
+
+/** Adds a defender on the square, or a piece of either side that watches it. */
+function withWatchOver(sketch: Sketch, target: Square, random: Random): Sketch {
+  const color = random.chance(0.8) ? DEFENDER : ATTACKER;
+  const piece = { color, role: random.weighted(BOARD_ODDS[color]), square: target } as const;
+  const square = color === DEFENDER && random.chance(0.5) ? target : pickOrigin(piece, random);
+  if (square === undefined || looksOdd({ ...piece, square })) return sketch;
+  return withAdded(sketch, { ...piece, square });
+}
+
+/** `trouble` is a square on which a saving reply or a second solution lands. */
+export function repaired(sketch: Sketch, trouble: Square, random: Random): Sketch {
+  const watched = random.chance(0.7) ? withWatchOver(sketch, trouble, random) : sketch;
+  return watched === sketch ? random.weighted(REPAIRS)(sketch, random) : watched;
+}
+
+export function touchedUp(sketch: Sketch, random: Random): Sketch {
+  return random.weighted(TOUCH_UPS)(sketch, random);
+}
+
+export function mutated(sketch: Sketch, editCount: number, random: Random): Sketch {
+  return editCount === 0
+    ? sketch
+    : mutated(random.weighted(MUTATIONS)(sketch, random), editCount - 1, random);
+}
+
+/** A king near its corner with a few pieces of each side scattered around it. */
+export function scattered(random: Random): Sketch {
+  const square = squareAt(
+    random.pick([1, 1, 1, 2, 2, 2, 3, 3, 4, 5]),
+    random.pick([1, 1, 2, 2, 2, 3, 3, 4]),
+  );
+  const edits = [
+    ...Array<Edit>(random.between(1, 4)).fill(addDefender),
+    random.pick([addAttacker, addLine]),
+    ...Array<Edit>(random.between(0, 2)).fill(addAttacker),
+    ...Array<Edit>(random.between(0, 2)).fill(addToHand),
+  ];
+  const bareKing: Sketch = { pieces: [{ color: DEFENDER, role: 'king', square }], hand: [] };
+  return edits.reduce((sketch, edit) => edit(sketch, random), bareKing);
+}

@@ -1,0 +1,1 @@
+export const SHOP_WINDOWS: Record<string, [sfen: string, solution: string][]> = {};
