@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 import { aSession, onDay } from '../practice/drills/records';
 import { launchSignedIn, press } from '../support/app';
@@ -16,8 +17,10 @@ async function openGrades(oldestFirst) {
   const sessions = oldestFirst.map((fields, day) =>
     aSession({ collectionId: freeThree.id, startedAt: onDay(day), ...fields }),
   );
-  await launchSignedIn({ account: await accountWith({ sessions }), path: '/grades' });
+  const account = await accountWith({ sessions });
+  await launchSignedIn({ account, path: '/grades' });
   await screen.findAllByText('First mates');
+  return account;
 }
 
 afterEach(() => void getCalendars.mockReturnValue([{ timeZone: 'UTC' }]));
@@ -50,7 +53,27 @@ describe('the Grade List', () => {
 
     await openGrades([{ startedAt: '2026-03-01T20:00:00.000Z' }]);
 
-    expect(screen.getByText('Time attack · Mar 2')).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Mar 2, 2026' })).toBeVisible();
+  });
+
+  test("heads a day's sessions with its date once", async () => {
+    await openGrades([
+      { startedAt: '2026-03-01T09:00:00.000Z' },
+      { startedAt: '2026-03-01T10:00:00.000Z' },
+    ]);
+
+    expect(screen.getAllByRole('heading', { name: 'Mar 1, 2026' })).toHaveLength(1);
+  });
+
+  test("fetches another device's session when it is pulled down", async () => {
+    const { api } = await openGrades([{ correct: 1 }]);
+    await api.post('/v1/sync', {
+      sessions: [aSession({ collectionId: freeThree.id, correct: 8 })],
+    });
+
+    fireEvent(screen.UNSAFE_getByType(FlashList), 'refresh');
+
+    expect(await screen.findByText('8/10')).toBeVisible();
   });
 
   test('filters by mode', async () => {
@@ -105,14 +128,14 @@ describe('the chart', () => {
     ).toBeVisible();
   });
 
-  test('describes the change from its first session to its last', async () => {
+  test('describes the change from its older sessions to its newer', async () => {
     await openGrades([
       { correct: 4, avgTimeMs: 6500 },
       { correct: 9, avgTimeMs: 3000 },
     ]);
 
     expect(
-      screen.getByLabelText(/Accuracy went from 40% to 90%, and average time from 6.5 s to 3.0 s/),
+      screen.getByLabelText(/accuracy went from 40% to 90%, and average time from 6.5 s to 3.0 s/),
     ).toBeVisible();
   });
 

@@ -13,33 +13,38 @@ import { ENOUGH_TRIES, weakestTechnique } from '@/practice/coach/strengths';
 import { PractiseButton } from './PractiseButton';
 import { StrengthBars } from './StrengthBars';
 
-/** Names the weakest technique, and unfolds into first-try accuracy by length and by technique. */
-export function StrengthsCard({
-  startsUnfolded = false,
-}: {
+interface Props {
   startsUnfolded?: boolean;
-}): ReactElement {
+}
+
+/** Names the weakest technique, and unfolds into first-try accuracy by length and by technique. */
+export function StrengthsCard({ startsUnfolded = false }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const strengths = useStrengths();
   const [unfolded, setUnfolded] = useState(startsUnfolded);
-  const hasFigures = !!strengths && strengths.byLength.length + strengths.byTechnique.length > 0;
-  const weakest = strengths && weakestTechnique(strengths);
-  const Chevron = unfolded ? ChevronUp : ChevronDown;
-  const techniqueName = (motif: Motif): string => MOTIF_NAMES[motif][language];
 
-  function summary(): string {
-    if (!strengths) return t('common.loading');
-    if (weakest) return t('coach.weakest', { technique: techniqueName(weakest.topic) });
-    return hasFigures ? t('coach.flawless') : t('coach.notEnough', { tries: ENOUGH_TRIES });
+  if (!strengths || strengths.byLength.length + strengths.byTechnique.length === 0) {
+    return (
+      <View accessible className="rounded-card border border-line bg-white px-4 py-3">
+        <Text variant="row" color="heading">
+          {t('coach.strengths')}
+        </Text>
+        <Text variant="small" color="muted">
+          {strengths ? t('coach.notEnough', { tries: ENOUGH_TRIES }) : t('common.loading')}
+        </Text>
+      </View>
+    );
   }
 
+  const weakest = weakestTechnique(strengths);
+  const Chevron = unfolded ? ChevronUp : ChevronDown;
+  const techniqueName = (motif: Motif): string => MOTIF_NAMES[motif][language];
   return (
     <View className="rounded-card border border-line bg-white">
       <View className="flex-row items-center gap-2 pr-3">
         <Touchable
-          aria-expanded={hasFigures && unfolded}
-          disabled={!hasFigures}
+          aria-expanded={unfolded}
           onPress={() => setUnfolded(!unfolded)}
           className="flex-1 py-3 pl-4"
         >
@@ -47,15 +52,17 @@ export function StrengthsCard({
             <Text variant="row" color="heading" className="shrink">
               {t('coach.strengths')}
             </Text>
-            {hasFigures && <Chevron size={20} color={colors.muted} />}
+            <Chevron size={20} color={colors.muted} />
           </View>
           <Text variant="small" color="muted">
-            {summary()}
+            {weakest
+              ? t('coach.weakest', { technique: techniqueName(weakest.topic) })
+              : t('coach.flawless')}
           </Text>
         </Touchable>
         {weakest && <PractiseButton motif={weakest.topic} />}
       </View>
-      {hasFigures && unfolded && (
+      {unfolded && (
         <View className="gap-5 border-t border-line p-4">
           <Text variant="small" color="muted">
             {t('coach.firstTries')}

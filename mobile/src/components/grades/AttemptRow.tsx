@@ -30,6 +30,7 @@ export function AttemptRow({ attempt, number, onPress }: Props): ReactElement {
   return (
     <Touchable
       aria-label={[name, result, time].join(', ')}
+      accessibilityHint={t('grades.summary.replayHint')}
       onPress={onPress}
       className="mb-2 flex-row items-center gap-3 rounded-row bg-white py-2 pl-3 pr-2"
     >

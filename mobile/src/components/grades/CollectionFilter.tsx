@@ -1,14 +1,13 @@
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, tones } from '@/configs/theme';
+import { FIXED_SPACE_FONT_SCALE, tones } from '@/configs/theme';
 import { useCollectionTitle } from '@/hooks/useCollectionTitle';
 
 interface Props {
@@ -18,6 +17,7 @@ interface Props {
   onChange: (collectionId: string | null) => void;
 }
 
+/** A pill for the header strip, which opens a sheet of the collections. */
 export function CollectionFilter({ collectionIds, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const titleOf = useCollectionTitle();
@@ -35,13 +35,18 @@ export function CollectionFilter({ collectionIds, value, onChange }: Props): Rea
       <Touchable
         aria-label={`${t('grades.collectionFilter')}, ${labelOf(value)}`}
         onPress={() => setChoosing(true)}
-        className="min-h-11 flex-row items-center gap-2 rounded-card border border-line bg-white px-4 py-1"
+        className="h-11 max-w-[46%] flex-row items-center gap-1 rounded-full bg-white pl-3.5 pr-2.5"
       >
-        <ListFilter size={18} color={tones.primary.solid} />
-        <Text variant="label" className="flex-1">
+        <Text
+          variant="label"
+          color="primary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}
+          className="shrink"
+        >
           {labelOf(value)}
         </Text>
-        <ChevronDown size={20} color={colors.muted} />
+        <ChevronDown size={18} color={tones.primary.solid} />
       </Touchable>
       {choosing && (
         <Sheet title={t('grades.collectionFilter')} onClose={() => setChoosing(false)}>

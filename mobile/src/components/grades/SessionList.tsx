@@ -9,6 +9,7 @@ import { TAB_CONTENT_PADDING } from '@/components/layouts/TabScreen';
 import { Segments } from '@/components/ui/Segments';
 import { StateCard } from '@/components/ui/StateCard';
 import { useCollectionTitle } from '@/hooks/useCollectionTitle';
+import { useUserData } from '@/hooks/useUserData';
 import {
   filterSessions,
   NO_FILTER,
@@ -16,25 +17,35 @@ import {
   trendOf,
   type GradeFilter,
 } from '@/practice/drills/grades';
-import { CollectionFilter } from './CollectionFilter';
+import { DayHeading } from './DayHeading';
 import { SessionRow } from './SessionRow';
 import { TrendCard } from './TrendCard';
 
-/** Strengths, the filters and the chart, above `sessions`, which are newest first. */
-export function SessionList({ sessions }: { sessions: readonly Session[] }): ReactElement {
+interface Props {
+  /** Newest first. */
+  sessions: readonly Session[];
+  filter: GradeFilter;
+  onFilter: (filter: GradeFilter) => void;
+}
+
+/** Strengths, the modes and the chart, above the sessions that pass the filter. */
+export function SessionList({ sessions, filter, onFilter }: Props): ReactElement {
   const { t } = useTranslation();
   const titleOf = useCollectionTitle();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const { syncNow } = useUserData();
+  const [syncing, setSyncing] = useState(false);
   const shown = useMemo(() => filterSessions(sessions, filter), [sessions, filter]);
   const trend = useMemo(() => trendOf(shown), [shown]);
   const bestIds = useMemo(() => personalBestIds(sessions), [sessions]);
-  const collectionIds = useMemo(
-    () => Array.from(new Set(sessions.map(({ collectionId }) => collectionId))),
-    [sessions],
-  );
+
+  async function sync(): Promise<void> {
+    setSyncing(true);
+    await syncNow();
+    setSyncing(false);
+  }
 
   const header = (
-    <View className="gap-4 pb-4">
+    <View className="gap-3 pb-2">
       <StrengthsCard />
       <View className="gap-2">
         <Segments<GradeFilter['mode']>
@@ -44,12 +55,7 @@ export function SessionList({ sessions }: { sessions: readonly Session[] }): Rea
             { value: 'flash', label: t('common.modes.flash') },
           ]}
           value={filter.mode}
-          onChange={(mode) => setFilter({ ...filter, mode })}
-        />
-        <CollectionFilter
-          collectionIds={collectionIds}
-          value={filter.collectionId}
-          onChange={(collectionId) => setFilter({ ...filter, collectionId })}
+          onChange={(mode) => onFilter({ ...filter, mode })}
         />
         {trend.length > 0 && <TrendCard sessions={trend} />}
       </View>
@@ -60,21 +66,26 @@ export function SessionList({ sessions }: { sessions: readonly Session[] }): Rea
     <FlashList
       data={shown}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <SessionRow
-          session={item}
-          collectionTitle={titleOf(item.collectionId)}
-          isBest={bestIds.has(item.id)}
-        />
+      renderItem={({ item, index }) => (
+        <>
+          <DayHeading session={item} newer={shown[index - 1]} />
+          <SessionRow
+            session={item}
+            collectionTitle={titleOf(item.collectionId)}
+            isBest={bestIds.has(item.id)}
+          />
+        </>
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <StateCard
           icon={ListFilter}
           title={t('grades.noMatch')}
-          action={{ label: t('grades.clearFilters'), onPress: () => setFilter(NO_FILTER) }}
+          action={{ label: t('grades.clearFilters'), onPress: () => onFilter(NO_FILTER) }}
         />
       }
+      refreshing={syncing}
+      onRefresh={sync}
       // Holding a row in place would scroll the filters away when they change.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={TAB_CONTENT_PADDING}

@@ -10,8 +10,6 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { tones } from '@/configs/theme';
-import { useLanguage } from '@/hooks/useLanguage';
-import { formatInstant } from '@/i18n/format';
 import { accuracyOf } from '@/practice/drills/grades';
 import { accuracyTone } from './accuracy-tone';
 
@@ -27,10 +25,9 @@ export const SessionRow = memo(function SessionRow({
   isBest,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { id, mode, state, correct, total, startedAt } = session;
+  const { id, mode, state, correct, total, answerSec } = session;
   const modeName = t(`common.modes.${mode}`);
-  const date = formatInstant(startedAt, language, { month: 'short', day: 'numeric' });
+  const answerTime = t('common.seconds', { seconds: answerSec });
   const accuracy = accuracyOf(session);
   const grade = state === 'finished' ? `${accuracy}%` : t(`grades.states.${state}`);
   const spoken = [
@@ -38,7 +35,7 @@ export const SessionRow = memo(function SessionRow({
     collectionTitle,
     t('grades.spokenScore', { correct, total }),
     grade,
-    date,
+    `${t('drills.answerTime')} ${answerTime}`,
   ];
   if (isBest) spoken.push(t('grades.personalBest'));
 
@@ -46,16 +43,16 @@ export const SessionRow = memo(function SessionRow({
     <Touchable
       aria-label={spoken.join(', ')}
       onPress={() => router.navigate(`/session/${id}`)}
-      className="mb-2 flex-row items-center gap-3 rounded-card border border-line bg-white p-3"
+      className="mb-2 flex-row flex-wrap items-center gap-x-3 rounded-card border border-line bg-white p-3"
     >
       <IconDisc {...MODE_LOOKS[mode]} size={44} />
-      <View className="flex-1">
-        <Text variant="row" color="heading" numberOfLines={2}>
+      <View className="grow basis-[45%]">
+        <Text variant="row" color="heading">
           {collectionTitle}
         </Text>
-        <Text variant="small" color="muted">{`${modeName} · ${date}`}</Text>
+        <Text variant="small" color="muted">{`${modeName} · ${answerTime}`}</Text>
       </View>
-      <View className="max-w-[45%] items-end gap-0.5">
+      <View className="ml-auto items-end gap-0.5">
         <View className="flex-row items-center gap-1">
           {isBest && <Trophy size={16} color={tones.amber.solid} />}
           <Text variant="button" color="heading">{`${correct}/${total}`}</Text>

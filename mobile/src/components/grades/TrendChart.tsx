@@ -1,10 +1,11 @@
 import type { Session } from '@atamakin/models';
+import { area, curveMonotoneX } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextStyle } from 'react-native';
-import { Line, Svg } from 'react-native-svg';
+import { Line, Path, Svg } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
-import { colors, fontSizes } from '@/configs/theme';
+import { colors, fontSizes, tones } from '@/configs/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatInstant } from '@/i18n/format';
 import { CHART_HEIGHT, layOutTrend, type Point } from './trend-layout';
@@ -38,6 +39,7 @@ export function TrendChart({ sessions, width }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { left, right, gridLines, accuracy, time } = layOutTrend(sessions, width);
+  const underAccuracy = area().curve(curveMonotoneX).y0(gridLines[0].y)(accuracy);
   const beside = (y: number): number => y - fontSizes.badge.line / 2;
   const datedEnds =
     sessions.length === 1
@@ -50,10 +52,11 @@ export function TrendChart({ sessions, width }: Props): ReactElement {
   return (
     <View>
       <Svg width={width} height={CHART_HEIGHT}>
+        <Path d={underAccuracy ?? ''} fill={tones.primary.tint} />
         {gridLines.map(({ y }) => (
           <Line key={y} x1={left} x2={right} y1={y} y2={y} stroke={colors.line} />
         ))}
-        <TrendLine series="time" points={time} dotted={dottedOf(time)} />
+        <TrendLine series="avgTimeMs" points={time} dotted={dottedOf(time)} />
         <TrendLine series="accuracy" points={accuracy} dotted={dottedOf(accuracy)} />
       </Svg>
       {gridLines.map(({ y, percent }) => (

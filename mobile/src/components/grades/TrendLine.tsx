@@ -7,7 +7,7 @@ import type { Point } from './trend-layout';
 /** The two lines differ in their dashes and dots too, so that colour is not needed to read them. */
 const SERIES_LOOKS = {
   accuracy: { color: tones.primary.solid, dotFill: tones.primary.solid, dashes: undefined },
-  time: { color: tones.streak.solid, dotFill: colors.white, dashes: [4, 4] },
+  avgTimeMs: { color: tones.streak.solid, dotFill: colors.white, dashes: [4, 4] },
 };
 
 const pathThrough = line().curve(curveMonotoneX);

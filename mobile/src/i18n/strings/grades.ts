@@ -10,7 +10,6 @@ export const en = {
   unknownCollection: 'Unknown collection',
   noMatch: 'No sessions match these filters',
   clearFilters: 'Clear filters',
-  sessions: 'Sessions',
   score: 'Score',
   accuracy: 'Accuracy',
   averageTime: 'Average time',
@@ -20,9 +19,11 @@ export const en = {
   chart: {
     title_one: 'Last session',
     title_other: 'Last {{count}} sessions',
-    spoken_one: 'Chart of the last session. Accuracy {{lastAccuracy}}%, average time {{lastTime}}.',
-    spoken_other:
-      'Chart of the last {{count}} sessions. Accuracy went from {{firstAccuracy}}% to {{lastAccuracy}}%, and average time from {{firstTime}} to {{lastTime}}.',
+    comparison_one: 'Latest vs previous',
+    comparison_other: 'Latest {{count}} vs previous {{count}}',
+    spokenLone: 'Chart of the last session. Accuracy {{accuracy}}%, average time {{time}}.',
+    spoken:
+      'Chart of the last {{sessions}} sessions. {{comparison}}: accuracy went from {{earlierAccuracy}}% to {{accuracy}}%, and average time from {{earlierTime}} to {{time}}.',
   },
   summary: {
     title: 'Session Summary',
@@ -33,7 +34,7 @@ export const en = {
       running: 'Session in progress',
     },
     interrupted: 'Your answers are saved, but the chart and personal bests leave this session out.',
-    problems: 'Problems',
+    replayHint: 'Opens the problem again, untimed',
     problem: 'Problem {{number}}',
     unknownProblem: 'Problem',
     retryMissed: 'Retry the missed ones',
@@ -44,7 +45,7 @@ export const en = {
 };
 
 export const ja: Translated<typeof en> = {
-  empty: 'まだ記録がありません。タイムアタックに挑戦しましょう',
+  empty: 'まだ記録がありません',
   emptyMessage: 'タイムアタックとフラッシュの成績がここに記録され、上達の様子がわかります。',
   tryTimeAttack: 'タイムアタックに挑戦',
   allModes: 'すべて',
@@ -53,7 +54,6 @@ export const ja: Translated<typeof en> = {
   unknownCollection: '不明な問題集',
   noMatch: '条件に合う記録がありません',
   clearFilters: '絞り込みを解除',
-  sessions: '記録',
   score: '正解数',
   accuracy: '正答率',
   averageTime: '平均時間',
@@ -62,8 +62,10 @@ export const ja: Translated<typeof en> = {
   states: { abandoned: '中断', running: '挑戦中' },
   chart: {
     title_other: '直近{{count}}回',
-    spoken_other:
-      '直近{{count}}回のグラフ。正答率は{{firstAccuracy}}%から{{lastAccuracy}}%、平均時間は{{firstTime}}から{{lastTime}}です。',
+    comparison_other: '最新{{count}}回と前の{{count}}回の比較',
+    spokenLone: '直近1回のグラフ。正答率は{{accuracy}}%、平均時間は{{time}}です。',
+    spoken:
+      '直近{{sessions}}回のグラフ。{{comparison}}。正答率は{{earlierAccuracy}}%から{{accuracy}}%、平均時間は{{earlierTime}}から{{time}}になりました。',
   },
   summary: {
     title: '結果',
@@ -73,8 +75,8 @@ export const ja: Translated<typeof en> = {
       abandoned: '中断しました',
       running: '挑戦中です',
     },
-    interrupted: '解答は保存されていますが、グラフと自己ベストには含まれません。',
-    problems: '問題ごとの結果',
+    interrupted: '解答は保存されています。\nグラフと自己ベストには含まれません。',
+    replayHint: '時間制限なしで解き直します',
     problem: '第{{number}}問',
     unknownProblem: '問題',
     retryMissed: '間違えた問題を解き直す',

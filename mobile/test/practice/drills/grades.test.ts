@@ -1,7 +1,13 @@
 import type { Session } from '@atamakin/models';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { accuracyOf, filterSessions, personalBestIds, trendOf } from '@/practice/drills/grades';
+import {
+  accuracyOf,
+  bestScoreOf,
+  filterSessions,
+  personalBestIds,
+  trendOf,
+} from '@/practice/drills/grades';
 import { aSession } from './records';
 
 function isBestAfter(earlier: Partial<Session>[], latest: Partial<Session>) {
@@ -51,6 +57,17 @@ describe('personal bests', () => {
       { seed: 6 },
     );
   });
+});
+
+test("the score to beat is the highest of the contest's finished sessions", () => {
+  const sessions = [
+    aSession({ correct: 3 }),
+    aSession({ correct: 6 }),
+    aSession({ correct: 8, answerSec: 60 }),
+    aSession({ correct: 9, state: 'abandoned' }),
+  ];
+
+  expect(bestScoreOf(sessions, aSession())).toBe(6);
 });
 
 describe('the trend', () => {
