@@ -4,7 +4,7 @@ import { VERDICT_MS } from '@/practice/drills/drill';
 import { launchApp, launchSignedIn, press, quitApp, setOnline } from '../support/app';
 import { freeThree, makeCollection, mateIn1, mateIn3 } from '../support/sample-library';
 import { serveLibrary } from '../support/server';
-import { dropPiece, letTimePass, startDrill, tapSquare } from './drill-support';
+import { dropPiece, letTimePass, startCountIn, startDrill, tapSquare } from './drill-support';
 
 const [goldDrop, , silverMove] = freeThree.problems;
 const promoting = makeCollection('Promotions', Array(2).fill([silverMove.sfen, '3d2c+']));
@@ -156,6 +156,16 @@ describe('the Timed Board', () => {
     await letTimePass(4000);
 
     expect(screen.getByLabelText('6 seconds left')).toBeVisible();
+  });
+
+  test("names the score to beat in the next run's count-in", async () => {
+    await dropPiece('gold', '4a');
+    await letTimePass(VERDICT + 2 * TIMEOUT_AND_VERDICT);
+    await press('Play again');
+
+    await startCountIn();
+
+    expect(screen.getByText('Your best: 1 correct')).toBeVisible();
   });
 
   test('renders no square again while the clock runs', async () => {

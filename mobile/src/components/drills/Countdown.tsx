@@ -1,47 +1,42 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { FIXED_SPACE_FONT_SCALE } from '@/configs/theme';
 import { CountdownBar } from './CountdownBar';
-import { useSecondsLeft } from './useSecondsLeft';
+import { SecondsLeft } from './SecondsLeft';
+
+const ONE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: FIXED_SPACE_FONT_SCALE,
+};
 
 interface Props {
   instruction: string;
   /** What to do now, beneath the instruction. */
   task?: string;
   deadline: number;
+  /** Flash's time to look, which costs nothing when it runs out. */
+  isDisplay: boolean;
 }
 
-export function Countdown({ instruction, task, deadline }: Props): ReactElement {
-  const { t } = useTranslation();
-  const seconds = useSecondsLeft(deadline);
-  const fitted = { adjustsFontSizeToFit: true, maxFontSizeMultiplier: FIXED_SPACE_FONT_SCALE };
+export function Countdown({ instruction, task, deadline, isDisplay }: Props): ReactElement {
   return (
-    <View className="flex-1 rounded-card bg-white px-4 pb-3">
+    <View className="flex-1 rounded-card bg-white px-4 pb-3 pt-0.5">
       <View className="flex-1 flex-row items-center gap-3">
         <View className="flex-1">
-          <Text {...fitted} variant={task ? 'button' : 'section'} color="heading" numberOfLines={1}>
+          <Text {...ONE_LINE} variant={task ? 'button' : 'section'} color="heading">
             {instruction}
           </Text>
           {task && (
-            <Text {...fitted} variant="small" color="muted" numberOfLines={1}>
+            <Text {...ONE_LINE} variant="label" color={isDisplay ? 'violet' : 'correct'}>
               {task}
             </Text>
           )}
         </View>
-        <Text
-          role="timer"
-          aria-label={t('drills.secondsLeft', { count: seconds })}
-          variant="section"
-          color="heading"
-          maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}
-          style={{ fontVariant: ['tabular-nums'] }}
-        >
-          {t('common.seconds', { seconds })}
-        </Text>
+        <SecondsLeft deadline={deadline} />
       </View>
-      <CountdownBar deadline={deadline} />
+      <CountdownBar deadline={deadline} warns={!isDisplay} />
     </View>
   );
 }

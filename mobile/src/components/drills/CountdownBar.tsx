@@ -15,11 +15,17 @@ function colorAt(shareLeft: number): string {
   return shareLeft > 0.1 ? tones.amber.solid : tones.wrong.solid;
 }
 
+interface Props {
+  deadline: number;
+  /** Turns from green to amber to red as the time runs out. */
+  warns: boolean;
+}
+
 /** Empties on the UI thread, from when it is mounted until the deadline. Nothing renders for it. */
-export function CountdownBar({ deadline }: { deadline: number }): ReactElement {
+export function CountdownBar({ deadline, warns }: Props): ReactElement {
   const shareLeft = useSharedValue(1);
   const emptying = useAnimatedStyle(() => ({
-    backgroundColor: colorAt(shareLeft.get()),
+    backgroundColor: warns ? colorAt(shareLeft.get()) : tones.violet.solid,
     transform: [{ scaleX: shareLeft.get() }],
   }));
 

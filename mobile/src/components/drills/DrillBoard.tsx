@@ -1,27 +1,30 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Board } from '@/components/board/Board';
+import { layOutTable } from '@/components/board/table-layout';
 import { useSolving } from '@/components/board/useSolving';
 import { useLanguage } from '@/hooks/useLanguage';
 import { localize } from '@/i18n/language';
-import type { Round } from '@/practice/drills/draw';
 import type { Drill } from '@/practice/drills/drill';
 import type { Verdict } from '@/practice/solving/judge';
+import type { DrillPlan } from '@/stores/drill';
 import { CountIn } from './CountIn';
 import { DrillPrompt } from './DrillPrompt';
 
 interface Props {
+  plan: DrillPlan;
   drill: Drill;
-  round: Round;
   onAnswer: (verdict: Verdict) => void;
 }
 
 /** The board is built unseen during the count-in, so that building it takes none of the time. */
-export function DrillBoard({ drill, round, onAnswer }: Props): ReactElement {
+export function DrillBoard({ plan, drill, onAnswer }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const { collectionId, setup, rounds } = plan;
+  const round = rounds[drill.index];
   const { instruction } = localize(round.problem, useLanguage());
-  const isFlash = drill.setup.mode === 'flash';
+  const isFlash = setup.mode === 'flash';
   const isCountingIn = drill.phase === 'countIn';
   const isAnswering = drill.phase === 'answer';
   const { board } = useSolving(round.puzzle, {
@@ -30,19 +33,23 @@ export function DrillBoard({ drill, round, onAnswer }: Props): ReactElement {
     paused: !isAnswering,
     isInTime: () => performance.now() < drill.deadline,
   });
+  // On a tall phone the board takes no more room than it fills, so the clock stays beside it.
+  const maxHeight = layOutTable(useWindowDimensions(), board.bottom).height;
 
   return (
     <View className="flex-1" style={{ paddingBottom: insets.bottom + 8 }}>
       <View
         aria-hidden={isCountingIn}
         collapsable={false}
-        className="flex-1"
+        className="flex-1 justify-center"
         style={{ opacity: isCountingIn ? 0 : 1 }}
       >
         <DrillPrompt drill={drill} instruction={instruction} />
-        <Board {...board} hidden={isCountingIn || (isFlash && isAnswering)} />
+        <View className="flex-1" style={{ maxHeight }}>
+          <Board {...board} hidden={isCountingIn || (isFlash && isAnswering)} />
+        </View>
       </View>
-      {isCountingIn && <CountIn deadline={drill.deadline} />}
+      {isCountingIn && <CountIn deadline={drill.deadline} contest={{ collectionId, ...setup }} />}
     </View>
   );
 }

@@ -23,9 +23,15 @@ export function DrillPrompt({ drill, instruction }: Props): ReactElement {
   }, [isTimed, instruction, task]);
 
   return (
-    <View className="m-2 h-20">
+    <View className={setup.mode === 'flash' ? 'm-2 h-20' : 'm-2 h-16'}>
       {isTimed && (
-        <Countdown key={deadline} instruction={instruction} task={task} deadline={deadline} />
+        <Countdown
+          key={deadline}
+          instruction={instruction}
+          task={task}
+          deadline={deadline}
+          isDisplay={phase === 'display'}
+        />
       )}
       {phase === 'verdict' && <ResultBanner {...outcomes[index]} />}
     </View>

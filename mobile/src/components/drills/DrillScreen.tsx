@@ -22,13 +22,14 @@ export function DrillScreen({ plan, onCancel }: Props): ReactElement {
   const { drill, sessionId, answer, stop } = useDrill(plan);
   const [wantsToQuit, setWantsToQuit] = useState(false);
   const isOver = drill.phase === 'over';
+  const isCancelled = isOver && sessionId === null;
   const isUnderWay = sessionId !== null && !isOver && !isComplete(drill);
   const back = isUnderWay ? () => setWantsToQuit(true) : stop;
   useAndroidBack(back);
 
   useEffect(() => {
-    if (isOver && sessionId === null) onCancel();
-  }, [isOver, sessionId, onCancel]);
+    if (isCancelled) onCancel();
+  }, [isCancelled, onCancel]);
 
   return (
     <StackScreen
@@ -37,7 +38,7 @@ export function DrillScreen({ plan, onCancel }: Props): ReactElement {
       background="gradient"
       onBack={back}
     >
-      {!isOver && <DrillBoard drill={drill} round={plan.rounds[drill.index]} onAnswer={answer} />}
+      {!isCancelled && <DrillBoard plan={plan} drill={drill} onAnswer={answer} />}
       {isOver && sessionId !== null && <Redirect href={`/session/${sessionId}`} />}
       {isUnderWay && wantsToQuit && (
         <ConfirmDialog

@@ -7,6 +7,7 @@ import { Footer } from '@/components/layouts/Footer';
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
+import { FIXED_SPACE_FONT_SCALE } from '@/configs/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { localize } from '@/i18n/language';
 import type { DrillSetup } from '@/practice/drills/setup';
@@ -31,9 +32,11 @@ export function SetupForm({ collection, setup, onStart, children }: Props): Reac
 
   return (
     <>
-      <ScrollView contentContainerClassName="grow justify-center gap-5 p-4">
+      <ScrollView contentContainerClassName="grow justify-center gap-4 p-4">
         <View className="items-center gap-1">
-          <IconDisc {...MODE_LOOKS[mode]} size={56} />
+          <View className="rounded-full bg-white/40 p-1.5">
+            <IconDisc {...MODE_LOOKS[mode]} size={60} />
+          </View>
           <Text role="heading" variant="section" color="heading" className="text-center">
             {localize(collection, language).title}
           </Text>
@@ -43,8 +46,12 @@ export function SetupForm({ collection, setup, onStart, children }: Props): Reac
         </View>
         {children}
       </ScrollView>
-      <Footer>
-        <Text variant="label" className="text-center">
+      <Footer className="rounded-t-sheet bg-white">
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}
+          className="text-center"
+        >
           {`${t('drills.length', { count })} · ${t(`drills.timing.${mode}`, { answerSec, displaySec })}`}
         </Text>
         <Button label={t('drills.start')} icon={Play} onPress={() => onStart(setup)} />

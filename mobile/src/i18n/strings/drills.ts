@@ -3,7 +3,7 @@ import type { Translated } from '../translated';
 export const en = {
   pitch: {
     timeAttack: 'Solve each problem before its time runs out.',
-    flash: 'Memorise the position, then play the first move from memory.',
+    flash: 'Look, then play the first move from memory.',
   },
   answerTime: 'Answer time',
   order: 'Order',
@@ -21,7 +21,8 @@ export const en = {
   },
   noProblems: 'This collection has no problems to play yet',
   getReady: 'Get ready',
-  flashTasks: { display: 'Memorise the position', answer: 'Play the first move from memory' },
+  bestToBeat: 'Your best: {{best}} correct',
+  flashTasks: { display: 'Memorise the position', answer: 'Now play the first move' },
   spokenProgress: 'Problem {{number}} of {{total}}, {{correct}} correct',
   secondsLeft_one: '{{count}} second left',
   secondsLeft_other: '{{count}} seconds left',
@@ -29,7 +30,7 @@ export const en = {
   quit: {
     title: 'Quit this session?',
     message:
-      'Your answers so far are kept, and the session is marked as interrupted. The clock is still running.',
+      'The clock is still running. If you quit, your answers are kept and the session is marked as interrupted.',
     confirm: 'Quit',
     cancel: 'Keep going',
   },
@@ -37,8 +38,8 @@ export const en = {
 
 export const ja: Translated<typeof en> = {
   pitch: {
-    timeAttack: '制限時間内に、次々と問題を解きましょう。',
-    flash: '局面を覚えて、記憶を頼りに初手を指しましょう。',
+    timeAttack: '制限時間内に次々と解きましょう。',
+    flash: '局面を覚えて、初手を指しましょう。',
   },
   answerTime: '解答時間',
   order: '出題順',
@@ -51,11 +52,12 @@ export const ja: Translated<typeof en> = {
   length_other: '全{{count}}問',
   timing: {
     timeAttack: '1問{{answerSec}}秒',
-    flash: '表示{{displaySec}}秒・解答{{answerSec}}秒',
+    flash: '表示{{displaySec}}秒 · 解答{{answerSec}}秒',
   },
   noProblems: 'この問題集には、まだ解ける問題がありません',
   getReady: 'まもなく開始',
-  flashTasks: { display: '局面を覚えてください', answer: '記憶を頼りに初手を指してください' },
+  bestToBeat: '自己ベストは{{best}}問正解',
+  flashTasks: { display: '局面を覚えてください', answer: '初手を指してください' },
   spokenProgress: '全{{total}}問中{{number}}問目、{{correct}}問正解',
   secondsLeft_other: '残り{{count}}秒',
   results: { correct: '正解', wrong: '不正解', timeout: '時間切れ', gaveUp: 'ギブアップ' },
