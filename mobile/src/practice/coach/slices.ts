@@ -1,5 +1,5 @@
-/** A quarter of a frame at 60 Hz. */
-const SLICE_MS = 4;
+/** Half a frame at 60 Hz. A phone fires timers once a frame, so shorter slices end much later. */
+const SLICE_MS = 8;
 
 /**
  * Visits every item, but hands the thread back before the first and after each few milliseconds,

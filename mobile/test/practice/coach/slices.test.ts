@@ -1,10 +1,10 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { visitInSlices } from '@/practice/coach/slices';
 
-/** A visitor that takes 3 ms over each item. */
+/** A visitor that takes 5 ms over each item. */
 function slowVisitor() {
   const visit = vi.fn();
-  vi.spyOn(performance, 'now').mockImplementation(() => 3 * visit.mock.calls.length);
+  vi.spyOn(performance, 'now').mockImplementation(() => 5 * visit.mock.calls.length);
   return visit;
 }
 
