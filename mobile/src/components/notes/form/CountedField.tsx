@@ -23,7 +23,7 @@ export function CountedField({ limit, invalid, ...props }: Props): ReactElement 
   return (
     <Field
       {...props}
-      help={t('notes.form.length', { length, limit })}
+      help={length >= limit / 2 ? t('notes.form.length', { length, limit }) : undefined}
       error={invalid ? fault() : undefined}
     />
   );

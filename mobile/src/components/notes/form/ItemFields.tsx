@@ -18,6 +18,7 @@ export function ItemFields({ control }: { control: Control<ItemValues> }): React
         onChange={tag.field.onChange}
       />
       <CountedField
+        ref={memo.field.ref}
         label={t('notes.form.memo')}
         placeholder={t('notes.form.memoPrompt')}
         limit={LIMITS.memoLength}

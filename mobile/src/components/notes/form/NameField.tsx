@@ -16,6 +16,7 @@ export function NameField({ control, autoFocus, onSubmit }: Props): ReactElement
   const { field, fieldState } = useController({ control, name: 'name' });
   return (
     <CountedField
+      ref={field.ref}
       label={t('notes.form.name')}
       placeholder={t('notes.form.nameExample')}
       limit={LIMITS.noteNameLength}
