@@ -18,15 +18,15 @@ export async function withProgress<Result>(
     noTTYOutput: true,
     notTTYSchedule: LOG_EVERY_MS,
   });
-  const showAt = performance.now() + QUIET_FOR_MS;
   let done = 0;
+  const showing = setTimeout(() => bar.start(total, done), QUIET_FOR_MS);
   try {
     return await work((steps) => {
       done += steps;
       if (bar.isActive) bar.update(done);
-      else if (performance.now() > showAt) bar.start(total, done);
     });
   } finally {
+    clearTimeout(showing);
     bar.stop();
   }
 }

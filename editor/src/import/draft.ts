@@ -10,6 +10,7 @@ import {
   type Move,
   type Position,
 } from '@atamakin/shogi';
+import { messageOf } from '../input-error';
 import type { ProblemDraft } from '../library/collection';
 import { surveyLine } from '../solve/survey';
 import type { Flaw } from '../soundness';
@@ -23,6 +24,17 @@ const MAX_SOLUTION_LENGTH = 15;
 export interface Drafted {
   draft: ProblemDraft;
   remarks: string[];
+}
+
+export function draftOrRefuse(task: {
+  record: ProblemRecord;
+  kind: CollectionKind;
+}): Drafted | { refusal: string } {
+  try {
+    return draftProblem(task.record, task.kind);
+  } catch (error) {
+    return { refusal: messageOf(error) };
+  }
 }
 
 /** Throws an error that says why, if the record is not a problem of this kind. */

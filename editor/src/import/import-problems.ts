@@ -1,11 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
 import type { CollectionKind } from '@atamakin/models';
+import { mapOnAllCores } from '../cores/on-all-cores';
 import { InputError, messageOf } from '../input-error';
 import type { ProblemDraft } from '../library/collection';
-import { withProgress } from '../progress';
 import { readBytes } from '../text-file';
-import { draftProblem } from './draft';
+import { draftOrRefuse } from './draft';
 import { entriesOf, type Entry } from './entries';
+import type { ProblemRecord } from './record';
 
 const MAX_MEGABYTES = 1;
 
@@ -16,21 +16,54 @@ export interface Imported {
   failures: string[];
 }
 
+interface Read {
+  records: { label: string; record: ProblemRecord }[];
+  failures: string[];
+}
+
 /** Reads the files in natural order, 2 before 10. One bad problem never hides another's message. */
 export async function importProblems(files: string[], kind: CollectionKind): Promise<Imported> {
-  const entries: Entry[] = [];
-  const unread: string[] = [];
-  for (const file of files.toSorted(new Intl.Collator('en', { numeric: true }).compare)) {
+  const read = files.toSorted(new Intl.Collator('en', { numeric: true }).compare).map(readRecords);
+  const tasks = read.flatMap(({ records }) => records).map((found) => ({ ...found, kind }));
+  const outcomes = await mapOnAllCores('Importing', tasks, draftOrRefuse);
+
+  const drafts: ProblemDraft[] = [];
+  const remarks: string[] = [];
+  const failures = read.flatMap((file) => file.failures);
+  const labelBySfen = new Map<string, string>();
+  outcomes.forEach((outcome, index) => {
+    const { label } = tasks[index];
+    if ('refusal' in outcome) {
+      failures.push(`${label}: ${outcome.refusal}`);
+    } else if (labelBySfen.has(outcome.draft.sfen)) {
+      failures.push(
+        `${label}: It has the same position as ${labelBySfen.get(outcome.draft.sfen)}.`,
+      );
+    } else {
+      labelBySfen.set(outcome.draft.sfen, label);
+      drafts.push(outcome.draft);
+      remarks.push(...outcome.remarks.map((remark) => `${label}: ${remark}`));
+    }
+  });
+  return { drafts, remarks, failures };
+}
+
+function readRecords(file: string): Read {
+  let entries: Entry[];
+  try {
+    entries = entriesInFile(file);
+  } catch (error) {
+    return { records: [], failures: [messageOf(error)] };
+  }
+  const found: Read = { records: [], failures: [] };
+  for (const { label, read } of entries) {
     try {
-      entries.push(...entriesInFile(file));
+      found.records.push({ label, record: read() });
     } catch (error) {
-      unread.push(messageOf(error));
+      found.failures.push(`${label}: ${messageOf(error)}`);
     }
   }
-  const imported = await withProgress('Importing', entries.length, (advance) =>
-    draftEntries(entries, kind, advance),
-  );
-  return { ...imported, failures: [...unread, ...imported.failures] };
+  return found;
 }
 
 function entriesInFile(file: string): Entry[] {
@@ -39,29 +72,4 @@ function entriesInFile(file: string): Entry[] {
     throw new InputError(`${file}: holds no KIF, KI2, CSA or SFEN position`);
   }
   return entries;
-}
-
-async function draftEntries(
-  entries: Entry[],
-  kind: CollectionKind,
-  advance: (steps: number) => void,
-): Promise<Imported> {
-  const imported: Imported = { drafts: [], remarks: [], failures: [] };
-  const labelBySfen = new Map<string, string>();
-  for (const { label, read } of entries) {
-    try {
-      const { draft, remarks } = draftProblem(read(), kind);
-      const earlier = labelBySfen.get(draft.sfen);
-      if (earlier) throw new Error(`It has the same position as ${earlier}.`);
-      labelBySfen.set(draft.sfen, label);
-      imported.drafts.push(draft);
-      imported.remarks.push(...remarks.map((remark) => `${label}: ${remark}`));
-    } catch (error) {
-      imported.failures.push(`${label}: ${messageOf(error)}`);
-    }
-    advance(1);
-    // The progress bar is drawn by a timer, which needs a turn of the event loop.
-    await setImmediate();
-  }
-  return imported;
 }

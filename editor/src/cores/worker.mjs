@@ -3,4 +3,5 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { checkProblem } = await import('./problem.ts');
+export const { checkProblem } = await import('../check/problem.ts');
+export const { draftOrRefuse } = await import('../import/draft.ts');
