@@ -4,7 +4,6 @@ export const woodColors = {
   /** Kaya, from the left edge to the right. */
   kaya: ['#E2B261', '#EDC67C', '#E8BD70', '#EFCA83', '#E1B05F'],
   grain: '#A8691F',
-  side: '#B9833A',
   line: '#4A2F10',
   coordinate: '#4A2F10',
   stand: '#80552D',
@@ -20,6 +19,15 @@ export const pieceColors = {
   promotedInk: '#B3170F',
 } as const;
 
+/** A letter reads upright on either side's piece, so the opponent's lettered pieces are tinted. */
+export const tintedPieceColors = {
+  ...pieceColors,
+  face: '#CFE3E6',
+  bevel: '#EEF7F8',
+  side: '#6F9499',
+  outline: '#2C4C50',
+} as const;
+
 export const markColors = {
   selected: 'rgba(45, 160, 160, 0.55)',
   selectedEdge: '#17595C',
@@ -31,6 +39,7 @@ export const markColors = {
   hint: 'rgba(124, 58, 237, 0.35)',
   hintEdge: '#6D28D9',
   pressed: 'rgba(74, 47, 16, 0.16)',
+  aim: 'rgba(23, 89, 92, 0.25)',
   selectedInHand: '#8FD6D2',
   hintInHand: '#C4B5FD',
 } as const;
@@ -38,7 +47,7 @@ export const markColors = {
 export const boardTimings = {
   slideMs: 150,
   /** Long enough to see one's own move land before the opponent answers. */
-  replyMs: 450,
+  replyMs: 350,
   refusalMs: 3000,
 } as const;
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { play } from '../components/board/touches';
 import { GOTE_HEAD_GOLD } from '../practice/solving/puzzles';
 import { press, pressAndroidBack, setOnline } from '../support/app';
@@ -84,6 +85,14 @@ describe('the Problem Board', () => {
     expect(await verdict('Correct')).toBeVisible();
   });
 
+  test('reads the task and the position to a screen reader', async () => {
+    await openBoard(mateIn1, 4);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/^Mate in 1\. .*Sente: dragon on 2c\. .*Gote: king on 1a\./),
+    );
+  });
+
   test('is turned round when gote moves first', async () => {
     await openBoard(goteFirst, 1);
 
@@ -166,6 +175,30 @@ describe('help', () => {
     await press('Show solution');
 
     await expectAttempts(account, [{ result: 'gaveUp' }]);
+  });
+});
+
+describe('the next problem', () => {
+  beforeEach(async () => {
+    await openBoard(mateIn1, 4);
+    await press('Hint');
+    await play('2c2b');
+    await screen.findByLabelText("2b, opponent's king");
+    await press('Next');
+  });
+
+  test('shows its own position', () => {
+    expect(screen.getByLabelText('5c, your promoted pawn')).toBeVisible();
+  });
+
+  test('has no hint showing', () => {
+    expect(screen.queryByText(/Look at the escape squares/)).toBeNull();
+  });
+
+  test('gets its own verdict', async () => {
+    await play('5c4b');
+
+    expect(await verdict('Correct')).toBeVisible();
   });
 });
 

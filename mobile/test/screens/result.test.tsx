@@ -17,7 +17,7 @@ serveLibrary({ ...sampleLibrary, collections: [...sampleLibrary.collections, boo
 describe('after a miss, the Result', () => {
   test.each([
     ['G*5e', /^▲G\*5e is not a check\./],
-    ['2c2b', '▲+R-2b is answered by △Kx2b, and there is no mate within 1.'],
+    ['2c2b', '▲+R-2b is answered by △Kx2b, so there is no mate within 1 move.'],
     ['G*2b', '▲G*2b also mates, but it is not the listed answer.'],
   ])('says why %s fails', async (usi, reason) => {
     await openBoard(mateIn1, 4);

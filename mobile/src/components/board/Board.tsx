@@ -4,20 +4,28 @@ import { useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useSettings } from '@/hooks/useSettings';
+import { BOARD_SIZE } from './grid';
 import { StayAbove } from './StayAbove';
 import { Table, type Play } from './Table';
-import { layOutTable } from './table-layout';
+import { heightThrough, layOutTable } from './table-layout';
 import { usePieceSound } from './usePieceSound';
 
 export interface BoardProps extends Play {
   /** The learner's side. */
   bottom: Color;
-  /** How far down the board's parent a sheet begins. The board stays whole above it. */
+  /** How far down the board's parent a sheet begins. */
   sheetTop?: SharedValue<number>;
+  /** The rows, from the top, that stay in view above that sheet. */
+  keptRows?: number;
 }
 
 /** The one interactive board, with both hands. It fills the free space of a column. */
-export function Board({ bottom, sheetTop, ...play }: BoardProps): ReactElement {
+export function Board({
+  bottom,
+  sheetTop,
+  keptRows = BOARD_SIZE,
+  ...play
+}: BoardProps): ReactElement {
   const { soundOn, showCoords } = useSettings();
   const { pieceStyle } = usePreferences().preferences;
   const screen = useWindowDimensions();
@@ -38,7 +46,12 @@ export function Board({ bottom, sheetTop, ...play }: BoardProps): ReactElement {
   return (
     <View ref={view} className="flex-1" onLayout={(event) => setSpace(event.nativeEvent.layout)}>
       <View className="absolute inset-0 justify-center">
-        <StayAbove edge={sheetTop} top={y + (height - layout.height) / 2} height={layout.height}>
+        <StayAbove
+          edge={sheetTop}
+          top={y + (height - layout.height) / 2}
+          height={layout.height}
+          keptHeight={heightThrough(layout, keptRows)}
+        >
           <Table {...play} layout={layout} pieceStyle={pieceStyle} showCoords={showCoords} />
         </StayAbove>
       </View>

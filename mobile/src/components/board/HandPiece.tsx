@@ -51,18 +51,17 @@ export const HandPiece = memo(function HandPiece({
       className="items-center justify-center"
       style={{ width: layout.slotWidth, height: layout.standHeight }}
     >
-      {mark && (
-        <View
-          className="absolute inset-x-0 inset-y-0.5 rounded-badge"
-          style={{ backgroundColor: BACKGROUNDS[mark] }}
+      <View
+        className="items-center justify-center self-stretch rounded-badge"
+        style={{ height: layout.standHeight - 6, backgroundColor: mark && BACKGROUNDS[mark] }}
+      >
+        <PieceImage
+          role={role}
+          pieceStyle={pieceStyle}
+          size={Math.min(layout.grid.cellWidth, layout.standHeight)}
+          upsideDown={owner === 'opponent'}
         />
-      )}
-      <PieceImage
-        role={role}
-        pieceStyle={pieceStyle}
-        size={Math.min(layout.grid.cellWidth, layout.standHeight)}
-        upsideDown={owner === 'opponent'}
-      />
+      </View>
       {held !== undefined && held > 1 && (
         <View className="absolute bottom-0.5 right-0 min-w-4 items-center rounded-full bg-white px-1">
           <Text variant="badge" color="heading" allowFontScaling={false}>

@@ -3,9 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View, type LayoutRectangle } from 'react-native';
-// Unlike React Native's own, this one scrolls inside a bottom sheet on Android.
-import { ScrollView } from 'react-native-gesture-handler';
+import { AccessibilityInfo, ScrollView, View, type LayoutRectangle } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -46,11 +46,12 @@ export function PieceStand({
   const roles = rolesOnStand(sight, color, grid.bottom);
   return (
     <View
-      className="flex-row items-center rounded-row"
+      className="flex-row items-center rounded-row border-b-2"
       style={{
         height: standHeight,
         marginHorizontal: STAND_INSET,
         backgroundColor: woodColors.stand,
+        borderColor: woodColors.standSide,
       }}
     >
       <Svg aria-hidden width={STAND_MARK_WIDTH} height={standHeight}>

@@ -13,7 +13,9 @@ import type { PieceStyle } from '@/stores/preferences';
 import { PieceImage } from './PieceImage';
 import { placeCard, type TableLayout } from './table-layout';
 
-const CARD = { width: 264, distance: 8 };
+const CARD_SIZE = { width: 264, height: 186 };
+/** Leaves the square's neighbours in view, since the choice depends on them. */
+const ROWS_CLEAR = 1.1;
 
 interface Props {
   layout: TableLayout;
@@ -46,6 +48,7 @@ export function PromotionPrompt({
   const { t } = useTranslation();
   const title = t('board.promotion.title');
   const role = movedRole(sight.position, move);
+  const card = { ...CARD_SIZE, distance: ROWS_CLEAR * layout.grid.cellHeight };
   const choices = [
     { promote: true, face: promotedRole(role) ?? role, label: t('board.promotion.accept') },
     { promote: false, face: role, label: t('board.promotion.decline') },
@@ -59,7 +62,7 @@ export function PromotionPrompt({
     <View
       onAccessibilityEscape={sight.hidden ? undefined : onCancel}
       className="absolute rounded-card border border-edge bg-white px-3 pb-3"
-      style={placeCard(layout, move.to, CARD)}
+      style={placeCard(layout, move.to, card)}
     >
       <View className="h-11 flex-row items-center justify-between">
         <Text

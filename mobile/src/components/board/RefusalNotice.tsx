@@ -8,6 +8,7 @@ import { placeCard, STAND_INSET, type TableLayout } from './table-layout';
 
 /** The pieces that explain a refusal stand near its square, so the notice keeps this far off. */
 const ROWS_CLEAR = 2.5;
+const TALLEST_NOTICE = 144;
 
 interface Props {
   layout: TableLayout;
@@ -20,6 +21,7 @@ export function RefusalNotice({ layout, square, reason }: Props): ReactElement {
   const { t } = useTranslation();
   const card = {
     width: layout.width - 2 * STAND_INSET,
+    height: TALLEST_NOTICE,
     distance: ROWS_CLEAR * layout.grid.cellHeight,
   };
   return (

@@ -1,9 +1,8 @@
 import { pieceAt, SQUARES, type Square } from '@atamakin/shogi';
 import type { ReactElement } from 'react';
-import type { Sight, Spot } from '@/practice/solving/move-input';
+import { isInHand, type Sight, type Spot } from '@/practice/solving/move-input';
 import { BoardSquare } from './BoardSquare';
 import type { Grid } from './grid';
-import { targetsOf, type Mark } from './square-marks';
 
 /** From the top left, as each side sees the board, which is how a screen reader walks it. */
 const READING_ORDER = { sente: SQUARES, gote: [...SQUARES].reverse() };
@@ -11,13 +10,14 @@ const READING_ORDER = { sente: SQUARES, gote: [...SQUARES].reverse() };
 interface Props {
   grid: Grid;
   sight: Sight;
-  marks: Map<Spot, Mark>;
   selected?: Spot;
+  targets: Square[];
   onPress: (square: Square) => void;
 }
 
-export function SquareLayer({ grid, sight, marks, selected, onPress }: Props): ReactElement {
-  const targets = targetsOf(sight, selected);
+export function SquareLayer({ grid, sight, selected, targets, onPress }: Props): ReactElement {
+  // A drop can go almost anywhere, which is not worth saying on each empty square.
+  const spokenTargets = selected !== undefined && isInHand(selected) ? [] : targets;
   return (
     <>
       {READING_ORDER[grid.bottom].map((square) => (
@@ -26,8 +26,8 @@ export function SquareLayer({ grid, sight, marks, selected, onPress }: Props): R
           grid={grid}
           square={square}
           content={sight.hidden ? 'hidden' : (pieceAt(sight.position, square) ?? 'empty')}
-          mark={marks.get(square)}
-          isTarget={targets.includes(square)}
+          isSelected={square === selected}
+          isTarget={spokenTargets.includes(square)}
           onPress={onPress}
         />
       ))}

@@ -9,14 +9,16 @@ interface Props {
   edge?: SharedValue<number>;
   top: number;
   height: number;
+  /** How much of that height, from the top, the sheet must not cover. */
+  keptHeight: number;
   children: ReactNode;
 }
 
-/** As a sheet rises, its children move up and then shrink, so that the sheet covers none of them. */
-export function StayAbove({ edge, top, height, children }: Props): ReactElement {
+/** As a sheet rises, its children move up and then shrink, to keep what matters in view. */
+export function StayAbove({ edge, top, height, keptHeight, children }: Props): ReactElement {
   const yielding = useAnimatedStyle(() => {
     const floor = (edge?.get() ?? Infinity) - CLEARANCE;
-    const scale = Math.max(SMALLEST_SCALE, Math.min(1, (floor - CLEARANCE) / height));
+    const scale = Math.max(SMALLEST_SCALE, Math.min(1, (floor - CLEARANCE) / keptHeight));
     const newTop = Math.min(top, Math.max(CLEARANCE, floor - scale * height));
     const lostAbove = ((1 - scale) * height) / 2;
     return { transform: [{ translateY: newTop - top - lostAbove }, { scale }] };

@@ -7,14 +7,15 @@ import type { Spot } from '@/practice/solving/move-input';
 import type { PieceStyle } from '@/stores/preferences';
 import { BoardSurface } from './BoardSurface';
 import { LiftedPiece } from './LiftedPiece';
+import { MarkLayer } from './MarkLayer';
 import { PieceLayer } from './PieceLayer';
 import { PieceStand, rolesOnStand } from './PieceStand';
 import { PromotionPrompt } from './PromotionPrompt';
 import { RefusalNotice } from './RefusalNotice';
 import { Shake } from './Shake';
-import { marksOf } from './square-marks';
+import { marksOf, targetsOf } from './square-marks';
 import { SquareLayer } from './SquareLayer';
-import { spotAt, type TableLayout } from './table-layout';
+import { isSlip, spotAt, type TableLayout } from './table-layout';
 import { useMoveInput } from './useMoveInput';
 import { usePieceDrag } from './usePieceDrag';
 import { VerdictBadge } from './VerdictBadge';
@@ -54,11 +55,15 @@ export function Table({
   const sight = useMemo(() => ({ position, hidden }), [position, hidden]);
   const { intent, selected, lifted, carried, ...input } = useMoveInput(sight, onMove);
   const marks = marksOf(sight, { lastMove, hint, selected });
+  const targets = intent.kind === 'askPromotion' ? [intent.move.to] : targetsOf(sight, selected);
   const ownRoles = rolesOnStand(sight, grid.bottom, grid.bottom);
   const { gesture, finger } = usePieceDrag({
     onLift: (from) => input.lift(spotAt(layout, ownRoles, from)),
     onRelease: (from, to) =>
-      input.release(spotAt(layout, ownRoles, from), to && spotAt(layout, ownRoles, to)),
+      input.release(
+        spotAt(layout, ownRoles, from),
+        to && spotAt(layout, ownRoles, isSlip(layout, from, to) ? from : to),
+      ),
   });
   const wasCarried = carried && lastMove && isSameMove(carried, lastMove);
   const shared = { layout, sight, pieceStyle };
@@ -73,12 +78,13 @@ export function Table({
           style={{ width, height }}
         >
           <BoardSurface layout={layout} showCoords={showCoords} />
+          <MarkLayer grid={grid} position={position} marks={marks} targets={targets} />
           <PieceStand {...shared} color={opposite(grid.bottom)} onPress={input.tap} />
           <SquareLayer
             grid={grid}
             sight={sight}
-            marks={marks}
             selected={selected}
+            targets={targets}
             onPress={input.tap}
           />
           <PieceStand {...shared} color={grid.bottom} marks={marks} onPress={input.tap} />

@@ -1,5 +1,14 @@
 // The board as its viewer sees it: columns and rows count from 0 at the top left.
-import { fileOf, rankOf, squareAt, type Color, type Square } from '@atamakin/shogi';
+import {
+  fileOf,
+  placedPieces,
+  rankOf,
+  squareAt,
+  type Color,
+  type Position,
+  type Square,
+} from '@atamakin/shogi';
+import type { ViewStyle } from 'react-native';
 
 export const BOARD_SIZE = 9;
 
@@ -44,6 +53,12 @@ export function squareIn({ column, row }: Cell, bottom: Color): Square {
     : squareAt(column + 1, BOARD_SIZE - row);
 }
 
+/** How many rows, from the top, hold every piece of these positions and the squares next to them. */
+export function rowsInPlay(positions: Position[], bottom: Color): number {
+  const rows = positions.flatMap(placedPieces).map(({ square }) => cellOf(square, bottom).row);
+  return Math.min(BOARD_SIZE, Math.max(...rows) + 2);
+}
+
 /** The top left corner of a square. */
 export function cornerOf(grid: Grid, square: Square): Point {
   const { column, row } = cellOf(square, grid.bottom);
@@ -51,6 +66,12 @@ export function cornerOf(grid: Grid, square: Square): Point {
     x: grid.corner.x + (column - grid.region.column) * grid.cellWidth,
     y: grid.corner.y + (row - grid.region.row) * grid.cellHeight,
   };
+}
+
+/** The style that lays a view over a square. */
+export function boxOf(grid: Grid, square: Square): ViewStyle {
+  const { x, y } = cornerOf(grid, square);
+  return { position: 'absolute', left: x, top: y, width: grid.cellWidth, height: grid.cellHeight };
 }
 
 export function centreOf(grid: Grid, square: Square): Point {

@@ -59,6 +59,11 @@ export function layOutTable({ width, height }: Size, bottom: Color): TableLayout
   };
 }
 
+/** The table's height down to the end of this many rows. All nine take the lower stand with them. */
+export function heightThrough({ grid, height }: TableLayout, rows: number): number {
+  return rows < BOARD_SIZE ? grid.corner.y + rows * grid.cellHeight : height;
+}
+
 /** The roles on a stand, left to right. */
 export function heldRoles(position: Position, color: Color): HandRole[] {
   return HAND_ROLES.filter((role) => handCount(position, color, role) > 0);
@@ -80,6 +85,11 @@ export function spotAt(
   return isInside ? squareIn({ column, row }, grid.bottom) : undefined;
 }
 
+/** A drag this short is a tap that slid, even if it crossed into the next square. */
+export function isSlip({ grid }: TableLayout, from: Point, to: Point): boolean {
+  return Math.hypot(to.x - from.x, to.y - from.y) < 0.4 * grid.cellWidth;
+}
+
 /** The centre of the square or stand slot that a move left, given the position after it. */
 export function departureOf(layout: TableLayout, after: Position, move: Move): Point {
   if (move.kind === 'board') return centreOf(layout.grid, move.from);
@@ -96,7 +106,9 @@ export function departureOf(layout: TableLayout, after: Position, move: Move): P
 
 interface Card {
   readonly width: number;
-  /** How far it keeps from the square's row. */
+  /** With the largest text. */
+  readonly height: number;
+  /** How far it keeps from the square's row, if the table has the room. */
   readonly distance: number;
 }
 
@@ -106,11 +118,13 @@ type CardPlace = { left: number; width: number } & ({ top: number } | { bottom: 
 export function placeCard(
   layout: TableLayout,
   square: Square,
-  { width, distance }: Card,
+  { width, height, distance }: Card,
 ): CardPlace {
   const { x, y } = centreOf(layout.grid, square);
   const left = Math.max(STAND_INSET, Math.min(x - width / 2, layout.width - width - STAND_INSET));
-  const offset = layout.grid.cellHeight / 2 + distance;
+  const halfRow = layout.grid.cellHeight / 2;
+  const spare = Math.max(y, layout.height - y) - halfRow - height;
+  const offset = halfRow + Math.max(0, Math.min(distance, spare));
   return y <= layout.height / 2
     ? { left, width, top: y + offset }
     : { left, width, bottom: layout.height - y + offset };

@@ -45,7 +45,6 @@ function DailyProblem({ date, level }: z.infer<typeof linkSchema>): ReactElement
   const problemId = daily.data.id;
   return (
     <ProblemPlayer
-      key={problemId}
       problem={daily.data}
       onward={{ label: t('problem.done'), go: goBack, opensBoard: false }}
       onAttempt={(outcome) => void saveAttempt({ ...outcome, problemId, mode: 'daily', dailyDate })}

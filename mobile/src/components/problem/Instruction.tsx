@@ -1,28 +1,40 @@
 import type { Problem } from '@atamakin/models';
-import { COLOR_MARKS, type Color } from '@atamakin/shogi';
+import { COLOR_MARKS, type Position } from '@atamakin/shogi';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import { describePosition } from '@/components/board/diagrams/describe-position';
 import { Text } from '@/components/ui/Text';
 import { FIXED_SPACE_FONT_SCALE, tones } from '@/configs/theme';
+import { useLanguage } from '@/hooks/useLanguage';
 
 interface Props {
   problem: Problem;
-  color: Color;
+  /** Where the problem starts. */
+  position: Position;
   hint?: string;
 }
 
 /** What to do. A hint shares its two lines, so that the board keeps its size. */
 export function Instruction({
   problem: { instruction, mateLength },
-  color,
+  position,
   hint,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const usual =
     mateLength === null ? t('problem.findBestMove') : t('problem.mateIn', { length: mateLength });
   const task = instruction.trim() || usual;
+  const side = t(`board.colors.${position.turn}`);
+  const pieces = useMemo(() => describePosition(position, language), [position, language]);
+  const overview = `${t('problem.toMove', { color: side })}. ${pieces}`;
+
+  // Spares a screen reader's user a walk over 81 squares to find the pieces.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${task}. ${overview}`);
+  }, [task, overview]);
 
   if (hint) {
     return (
@@ -49,8 +61,8 @@ export function Instruction({
       >
         {task}
       </Text>
-      <Text variant="label" maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}>
-        {t('problem.toMove', { color: COLOR_MARKS[color] + t(`board.colors.${color}`) })}
+      <Text variant="label" aria-label={overview} maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}>
+        {t('problem.toMove', { color: COLOR_MARKS[position.turn] + side })}
       </Text>
     </View>
   );

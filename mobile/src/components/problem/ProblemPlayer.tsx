@@ -6,7 +6,7 @@ import { ScrollBody } from '@/components/layouts/ScrollBody';
 import { StateCard } from '@/components/ui/StateCard';
 import { useLanguage } from '@/hooks/useLanguage';
 import { localize } from '@/i18n/language';
-import { readPuzzle } from '@/practice/solving/puzzle';
+import { readPuzzle, type Puzzle } from '@/practice/solving/puzzle';
 import type { Onward, Outcome } from './outcome';
 import { ProblemRound } from './ProblemRound';
 
@@ -17,13 +17,23 @@ interface Props {
   onAttempt: (outcome: Outcome) => void;
 }
 
-/** Every try at one problem. Another problem needs another key. */
+interface Try {
+  problemId: string;
+  /** Read once for each try, so that a refresh of the row does not restart a half-solved board. */
+  puzzle?: Puzzle;
+  isPractice: boolean;
+}
+
+function startTry(problem: Problem, isPractice: boolean = false): Try {
+  return { problemId: problem.id, puzzle: readPuzzle(problem), isPractice };
+}
+
+/** Every try at a problem. The board stays mounted between tries and problems, so both open at once. */
 export function ProblemPlayer({ problem, onward, onAttempt }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  // Read once, so that a refresh of the row does not restart a half-solved board.
-  const [puzzle] = useState(() => readPuzzle(problem));
-  const [retries, setRetries] = useState(0);
+  const [{ problemId, puzzle, isPractice }, setTry] = useState(() => startTry(problem));
+  if (problemId !== problem.id) setTry(startTry(problem));
 
   if (!puzzle) {
     return (
@@ -39,13 +49,12 @@ export function ProblemPlayer({ problem, onward, onAttempt }: Props): ReactEleme
   }
   return (
     <ProblemRound
-      key={retries}
       problem={localize(problem, language)}
       puzzle={puzzle}
-      isPractice={retries > 0}
+      isPractice={isPractice}
       onward={onward}
-      onOutcome={(outcome) => retries === 0 && onAttempt(outcome)}
-      onTryAgain={() => setRetries(retries + 1)}
+      onOutcome={(outcome) => !isPractice && onAttempt(outcome)}
+      onTryAgain={() => setTry(startTry(problem, true))}
     />
   );
 }

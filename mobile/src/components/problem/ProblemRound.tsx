@@ -1,16 +1,15 @@
 import type { Problem } from '@atamakin/models';
-import Eye from 'lucide-react-native/icons/eye';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import { Board } from '@/components/board/Board';
+import { BOARD_SIZE, rowsInPlay } from '@/components/board/grid';
+import { AddToNoteButton } from '@/components/notes/AddToNoteButton';
 import { Button } from '@/components/ui/Button';
 import { usePreferences } from '@/hooks/usePreferences';
 import type { Puzzle } from '@/practice/solving/puzzle';
-import { ButtonRow } from './ButtonRow';
+import { HelpButtons } from './HelpButtons';
 import { Instruction } from './Instruction';
 import { IntroCard } from './IntroCard';
 import type { Onward, Outcome } from './outcome';
@@ -22,6 +21,8 @@ import { Veiled } from './Veiled';
 
 /** Long enough to see the mate and its tick. */
 const AUTO_ADVANCE_MS = 900;
+/** The Result sheet may cover empty rows, but a full board has to shrink to make room for it. */
+const SHEET_SHARES = { sparse: 0.53, full: 0.42 };
 
 interface Props {
   /** In the language on screen. */
@@ -33,7 +34,7 @@ interface Props {
   onTryAgain: () => void;
 }
 
-/** One try at a problem: instruction, board and help, and then the Result sheet. */
+/** One try at a problem: instruction, board and help, then the Result. Another puzzle starts afresh. */
 export function ProblemRound({
   problem,
   puzzle,
@@ -42,7 +43,6 @@ export function ProblemRound({
   onOutcome,
   onTryAgain,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const { preferences, change } = usePreferences();
   const sheetTop = useSharedValue(useWindowDimensions().height);
   const needsIntro = !preferences.introSeen && puzzle.kind === 'tsume';
@@ -50,6 +50,10 @@ export function ProblemRound({
   const hint = useHint(problem.hint, round.state);
   const { outcome } = round;
   const movesOn = outcome?.result === 'correct' && preferences.autoAdvance && onward.opensBoard;
+  // The deciding move and its badge are painted before the sheet is built.
+  const isPainted = useDeferredValue(outcome) === outcome;
+  const steps = [...puzzle.solution, ...round.state.played];
+  const rows = rowsInPlay([puzzle.start, ...steps.map((step) => step.after)], puzzle.start.turn);
   const goOn = useLatestCallback(onward.go);
 
   useEffect(() => {
@@ -62,35 +66,25 @@ export function ProblemRound({
     <View className="flex-1 overflow-hidden">
       <Veiled when={outcome !== undefined && !movesOn}>
         <View className="min-h-[52px] justify-center py-1">
-          <Instruction problem={problem} color={puzzle.start.turn} hint={hint.text} />
+          <Instruction problem={problem} position={puzzle.start} hint={hint.text} />
         </View>
       </Veiled>
-      <Board {...round.board} hint={outcome ? undefined : hint.spot} sheetTop={sheetTop} />
+      <Board
+        {...round.board}
+        hint={outcome ? undefined : hint.spot}
+        sheetTop={sheetTop}
+        keptRows={rows}
+      />
       <Veiled when={outcome !== undefined}>
-        <ButtonRow>
-          <Button
-            label={t(`problem.${hint.offer}`)}
-            icon={Lightbulb}
-            variant="light"
-            size="compact"
-            onPress={hint.ask}
-            className="flex-1"
-          />
-          <Button
-            label={t('problem.showSolution')}
-            icon={Eye}
-            variant="light"
-            size="compact"
-            onPress={round.giveUp}
-            className="flex-1"
-          />
-        </ButtonRow>
+        <HelpButtons hint={hint} onGiveUp={round.giveUp} />
       </Veiled>
-      {outcome && !movesOn && (
+      {outcome && isPainted && !movesOn && (
         <ResultSheet
           top={sheetTop}
+          maxShare={rows < BOARD_SIZE ? SHEET_SHARES.sparse : SHEET_SHARES.full}
           actions={
             <>
+              <AddToNoteButton problemId={problem.id} className="flex-1" />
               <Button label={onward.label} size="compact" onPress={onward.go} className="flex-1" />
             </>
           }

@@ -61,7 +61,7 @@ export function ProblemSeries({ title, mode, problemIds, startIndex = 0 }: Props
   return (
     <ProblemFrame title={title} tag={ids.length > 1 ? tag : undefined}>
       {problem ? (
-        <ProblemPlayer key={index} problem={problem} onward={onward} onAttempt={record} />
+        <ProblemPlayer problem={problem} onward={onward} onAttempt={record} />
       ) : (
         <NoProblem
           status={isLocked ? 'locked' : absence}

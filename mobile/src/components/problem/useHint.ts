@@ -1,6 +1,5 @@
 import { movedRole } from '@atamakin/shogi';
 import { t } from 'i18next';
-import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { squareText } from '@/components/board/move-text';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -8,8 +7,9 @@ import type { Language } from '@/i18n/language';
 import type { SolvingState } from '@/practice/solving/judge';
 import type { Step } from '@/practice/solving/line';
 import { originOf, type Spot } from '@/practice/solving/move-input';
+import { useStateFor } from './useStateFor';
 
-interface Hint {
+export interface Hint {
   text?: string;
   /** The piece to mark on the board. */
   spot?: Spot;
@@ -26,11 +26,11 @@ function namePiece({ before, move }: Step, language: Language): string {
 }
 
 /** The editor's words come first, if there are any. After them, a hint names the piece to play. */
-export function useHint(editorsHint: string | null, { phase, ahead }: SolvingState): Hint {
+export function useHint(editorsHint: string | null, { puzzle, phase, ahead }: SolvingState): Hint {
   const language = useLanguage();
   const words = editorsHint?.trim() || undefined;
-  const [hasRead, setHasRead] = useState(false);
-  const [askedAbout, setAskedAbout] = useState<Step>();
+  const [hasRead, setHasRead] = useStateFor<boolean>(puzzle);
+  const [askedAbout, setAskedAbout] = useStateFor<Step>(puzzle);
   const due = phase === 'toMove' ? ahead[0] : undefined;
   const pointed = askedAbout === due ? due : undefined;
   const read = hasRead ? words : undefined;

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import type { BoardProps } from '@/components/board/Board';
 import { useSolving } from '@/components/board/useSolving';
 import { answerLine, type Miss } from '@/practice/solving/explain';
@@ -7,6 +7,7 @@ import type { Step } from '@/practice/solving/line';
 import type { Puzzle } from '@/practice/solving/puzzle';
 import type { Outcome } from './outcome';
 import { useMiss } from './result/useMiss';
+import { useStateFor } from './useStateFor';
 
 export interface Round {
   state: SolvingState;
@@ -27,12 +28,12 @@ export function useRound(
   onOutcome: (outcome: Outcome) => void,
 ): Round {
   const shownAt = useRef(0);
-  const [outcome, setOutcome] = useState<Outcome>();
-  const [replayed, setReplayed] = useState<number>();
+  const [outcome, setOutcome] = useStateFor<Outcome>(puzzle);
+  const [replayed, setReplayed] = useStateFor<number>(puzzle);
 
   useEffect(() => {
     if (isInView) shownAt.current = performance.now();
-  }, [isInView]);
+  }, [puzzle, isInView]);
 
   function end(result: Outcome['result']): void {
     const ended = { result, timeMs: performance.now() - shownAt.current };

@@ -25,7 +25,9 @@ export const en = {
   skip: 'Skip this problem',
   misses: {
     notCheck: '{{move}} is not a check. In tsume, every move of yours must give check.',
-    escapes: '{{move}} is answered by {{reply}}, and there is no mate within {{length}}.',
+    escapes_one: '{{move}} is answered by {{reply}}, so there is no mate within {{count}} move.',
+    escapes_other:
+      '{{move}} is answered by {{reply}}, and there is no mate within {{count}} moves.',
     alsoMates: '{{move}} also mates, but it is not the listed answer.',
     notTheAnswer: '{{move}} is not the move that this problem asks for.',
   },
@@ -82,7 +84,7 @@ export const ja: Translated<typeof en> = {
   skip: 'この問題をとばす',
   misses: {
     notCheck: '{{move}}は王手ではありません。詰将棋では、毎手王手をかけます。',
-    escapes: '{{move}}には{{reply}}と応じられ、{{length}}手以内には詰みません。',
+    escapes_other: '{{move}}には{{reply}}と応じられ、{{count}}手以内には詰みません。',
     alsoMates: '{{move}}でも詰みますが、登録されている正解手順ではありません。',
     notTheAnswer: '{{move}}は、この問題の正解手ではありません。',
   },

@@ -1,12 +1,13 @@
-import { HAND_ROLES, parseSquare, SQUARES } from '@atamakin/shogi';
+import { HAND_ROLES, parseSfen, parseSquare, SQUARES } from '@atamakin/shogi';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { centreOf, cornerOf } from '@/components/board/grid';
+import { centreOf, cornerOf, rowsInPlay } from '@/components/board/grid';
 import { layOutTable, placeCard, spotAt } from '@/components/board/table-layout';
 
 /** What a 360 × 640 phone leaves between the instruction and the buttons. */
 const SMALL_PHONE = { width: 360, height: 456 };
 const layout = layOutTable(SMALL_PHONE, 'sente');
+const card = { width: 264, height: 186, distance: 40 };
 const spaces = fc.record({
   width: fc.integer({ min: 320, max: 800 }),
   height: fc.integer({ min: 300, max: 1100 }),
@@ -23,15 +24,21 @@ describe('on a small phone', () => {
   });
 
   test.each(['1a', '9a', '1i', '9i'])('a card beside %s stays on the screen', (name) => {
-    const { left, width } = placeCard(layout, parseSquare(name), { width: 264, distance: 8 });
+    const { left, width } = placeCard(layout, parseSquare(name), card);
 
     expect(Math.min(left, 360 - left - width)).toBeGreaterThanOrEqual(0);
+  });
+
+  test('a card below the middle row ends within the table', () => {
+    const { top } = placeCard(layout, parseSquare('5e'), card);
+
+    expect(top + card.height).toBeLessThanOrEqual(layout.height);
   });
 
   test('a card leaves the tapped square uncovered', () => {
     const square = parseSquare('5c');
 
-    const { top } = placeCard(layout, square, { width: 264, distance: 8 });
+    const { top } = placeCard(layout, square, card);
 
     expect(top).toBeGreaterThan(cornerOf(layout.grid, square).y + layout.grid.cellHeight);
   });
@@ -56,6 +63,14 @@ test("a touch on a square's centre finds that square, from either side", () => {
     },
   );
   fc.assert(property, { seed: 20270107 });
+});
+
+test.each([
+  ['8k/9/7+R1/9/9/9/9/9/9 b G 1', 'sente', 4],
+  ['9/9/9/9/9/9/1+r7/9/K8 w g 1', 'gote', 4],
+  ['4k4/9/9/9/9/9/9/9/4K4 b G 1', 'sente', 9],
+])('in %s, %s has %i rows in play', (sfen, bottom, rows) => {
+  expect(rowsInPlay([parseSfen(sfen)], bottom)).toBe(rows);
 });
 
 test('gote sees 1i at the top left', () => {

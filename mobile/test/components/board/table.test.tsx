@@ -100,6 +100,15 @@ describe('tapping', () => {
     expect(screen.getByRole('button', spot('2c'))).not.toBeSelected();
   });
 
+  test('picking a piece in hand re-renders no square', async () => {
+    render(table());
+    const before = squareProps();
+
+    await tap('G*');
+
+    expect(squaresRenderedSince(before)).toEqual([]);
+  });
+
   test('a move re-renders only the squares that it changes', () => {
     const lastMove = parseUsi('2c1c');
     render(table());
@@ -107,7 +116,7 @@ describe('tapping', () => {
 
     screen.rerender(table({ position: playMove(headGold, lastMove), lastMove, onMove: undefined }));
 
-    expect(squaresRenderedSince(before)).toEqual(['1a', '2c', '1c']);
+    expect(squaresRenderedSince(before)).toEqual(['2c', '1c']);
   });
 });
 
@@ -133,6 +142,15 @@ describe('dragging', () => {
     render(table());
 
     await drag(...endsOf('2c1c'), State.CANCELLED);
+
+    expect(onMove).not.toHaveBeenCalled();
+  });
+
+  test('just over a line, as a tap that slides does, plays nothing', async () => {
+    const [{ x, y }] = endsOf('2c1c');
+    render(table());
+
+    await drag({ x: x + 14, y }, { x: x + 24, y });
 
     expect(onMove).not.toHaveBeenCalled();
   });

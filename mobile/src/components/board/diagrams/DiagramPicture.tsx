@@ -54,7 +54,7 @@ export function DiagramPicture({ position, framing, width, lastMove }: Props): R
     >
       <Svg aria-hidden pointerEvents="none" width={width} height={height}>
         {showsUpperHand && <DiagramHand {...hand} color={opposite(bottom)} upsideDown top={0} />}
-        <Wood grid={grid} radius={hand.height / 5} />
+        <Wood grid={grid} radius={Math.min(margin, hand.height / 5)} />
         {lastMove?.kind === 'board' && (
           <Tint grid={grid} square={lastMove.from} fill={markColors.lastFrom} />
         )}

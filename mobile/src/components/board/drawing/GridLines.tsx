@@ -12,6 +12,11 @@ function within(lines: number[], first: number, size: number): number[] {
   return lines.map((line) => line - first).filter((offset) => offset >= 0 && offset <= size);
 }
 
+/** A star point on the edge of a crop would look like a stray dot. */
+function starsWithin(first: number, size: number): number[] {
+  return within(STAR_LINES, first, size).filter((offset) => offset > 0 && offset < size);
+}
+
 /** Where a region cuts the board, its lines run on through the margin. */
 function pathOf(lines: number[], { region, cellWidth, cellHeight, margin }: Grid): string {
   const { column, row, size } = region;
@@ -42,8 +47,8 @@ export function GridLines({ grid }: { grid: Grid }): ReactElement {
         strokeWidth={1.8 * weight}
         strokeLinecap="square"
       />
-      {within(STAR_LINES, region.column, region.size).flatMap((column) =>
-        within(STAR_LINES, region.row, region.size).map((row) => (
+      {starsWithin(region.column, region.size).flatMap((column) =>
+        starsWithin(region.row, region.size).map((row) => (
           <Circle
             key={`${column} ${row}`}
             cx={column * cellWidth}

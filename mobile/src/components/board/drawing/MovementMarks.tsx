@@ -11,12 +11,18 @@ function toward({ right, forward }: Direction, reach: number): Point {
   return { x: right * share * halfWidth, y: 4 - forward * share * halfHeight };
 }
 
-function strokeOf(direction: Direction): string {
-  const [inner, outer] = [toward(direction, 0.72), toward(direction, 1.12)];
-  return `M${inner.x} ${inner.y}L${outer.x} ${outer.y}`;
+/** How far an arrowhead reaches from its centre, forward and to each side. */
+const ARROW = 5.5;
+
+function arrowOf(direction: Direction): string {
+  const { x, y } = toward(direction, 1.06);
+  const unit = ARROW / Math.hypot(direction.right, direction.forward);
+  const [dx, dy] = [direction.right * unit, -direction.forward * unit];
+  const base = { x: x - 0.7 * dx, y: y - 0.7 * dy };
+  return `M${x + dx} ${y + dy}L${base.x - dy} ${base.y + dx}L${base.x + dy} ${base.y - dx}Z`;
 }
 
-/** A dot for each single step that a piece can take, and a stroke for each line that it runs along. */
+/** A dot for each single step that a piece can take, and an arrow for each line that it runs along. */
 export function MovementMarks({ role, color }: { role: Role; color: string }): ReactElement {
   const { steps, slides } = MOVEMENTS[role];
   return (
@@ -26,14 +32,7 @@ export function MovementMarks({ role, color }: { role: Role; color: string }): R
         .map(({ x, y }) => (
           <Circle key={`${x} ${y}`} cx={x} cy={y} r={4} fill={color} />
         ))}
-      {slides.length > 0 && (
-        <Path
-          d={slides.map(strokeOf).join('')}
-          stroke={color}
-          strokeWidth={4.5}
-          strokeLinecap="round"
-        />
-      )}
+      {slides.length > 0 && <Path d={slides.map(arrowOf).join('')} fill={color} />}
     </G>
   );
 }

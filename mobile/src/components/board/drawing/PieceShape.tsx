@@ -1,14 +1,14 @@
 import { isPromoted, ROLE_KANJI, ROLE_LETTERS, unpromotedRole, type Role } from '@atamakin/shogi';
 import type { ReactElement } from 'react';
 import { G, Path, Text } from 'react-native-svg';
-import { PIECE_FONT, pieceColors } from '@/configs/board-theme';
+import { PIECE_FONT, pieceColors, tintedPieceColors } from '@/configs/board-theme';
 import type { PieceStyle } from '@/stores/preferences';
 import type { Point } from '../grid';
 import { MovementMarks } from './MovementMarks';
 
 /** The five sides, around the centre of a 100 × 100 box. */
-export const PIECE_OUTLINE = 'M0 -46L31 -35L42 44H-42L-31 -35Z';
-const BEVEL = 'M-38 41L-28.3 -32.6L0 -42.6L28.3 -32.6';
+export const PIECE_OUTLINE = 'M0 -48L32 -34L42 44H-42L-32 -34Z';
+const BEVEL = 'M-38 41L-29.3 -31.8L0 -44.6L29.3 -31.8';
 const THICKNESS = 5;
 
 const SCALE_BY_RANK = {
@@ -49,8 +49,9 @@ export function PieceShape({
 }: PieceLook & { centre: Point }): ReactElement {
   const scale = (size / 100) * SCALE_BY_RANK[unpromotedRole(role)];
   const turn = `rotate(${upsideDown ? 180 : 0})`;
-  const ink = isPromoted(role) ? pieceColors.promotedInk : pieceColors.ink;
-  const edge = { stroke: pieceColors.outline, strokeWidth: 2, strokeLinejoin: 'round' } as const;
+  const paint = upsideDown && pieceStyle === 'letters' ? tintedPieceColors : pieceColors;
+  const ink = isPromoted(role) ? paint.promotedInk : paint.ink;
+  const edge = { stroke: paint.outline, strokeWidth: 2, strokeLinejoin: 'round' } as const;
   const font = { fontFamily: PIECE_FONT, textAnchor: 'middle', fill: ink } as const;
   const letterSize = isPromoted(role) ? 31 : 44;
   return (
@@ -58,12 +59,12 @@ export function PieceShape({
       <Path
         {...edge}
         d={PIECE_OUTLINE}
-        fill={pieceColors.side}
+        fill={paint.side}
         transform={`translate(0 ${THICKNESS / 2}) ${turn}`}
       />
       <G transform={`translate(0 ${-THICKNESS / 2}) ${turn}`}>
-        <Path {...edge} d={PIECE_OUTLINE} fill={pieceColors.face} />
-        <Path d={BEVEL} fill="none" stroke={pieceColors.bevel} strokeWidth={3} />
+        <Path {...edge} d={PIECE_OUTLINE} fill={paint.face} />
+        <Path d={BEVEL} fill="none" stroke={paint.bevel} strokeWidth={3} />
         {pieceStyle === 'kanji' ? (
           <Text {...font} y={28} fontSize={60}>
             {FACE_KANJI[role]}

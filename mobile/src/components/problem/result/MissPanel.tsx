@@ -24,7 +24,7 @@ function sentenceFor(miss: Miss, { puzzle, played }: SolvingState, language: Lan
   const move = writtenMove(wrong, language, played.at(-2));
   if (miss.kind !== 'escapes') return t(`problem.misses.${miss.kind}`, { move });
   const reply = writtenMove(miss.reply, language, wrong);
-  return t('problem.misses.escapes', { move, reply, length: puzzle.solution.length });
+  return t('problem.misses.escapes', { move, reply, count: puzzle.solution.length });
 }
 
 /** Says why the move failed. It gives away nothing of the answer until the learner asks. */

@@ -31,7 +31,7 @@ export function VerdictRow({ outcome, isPractice, onTryAgain }: Props): ReactEle
   const { Icon, tone } = LOOKS[outcome.result];
   const time = formatDuration(outcome.timeMs);
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center gap-2">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center gap-2">
       <View
         className="h-8 w-8 items-center justify-center rounded-full"
         style={{ backgroundColor: tones[tone].solid }}
