@@ -10,6 +10,7 @@ import { dailyRoutes } from './daily/routes';
 import { entitlementRoutes } from './entitlements/routes';
 import { healthRoutes } from './health/routes';
 import { scheduleHousekeeping } from './housekeeping';
+import { compressReplies } from './http/compression';
 import { drainOnClose } from './http/draining';
 import { describeInvalidRequest, handleError } from './http/errors';
 import { serveOpenApi } from './http/openapi';
@@ -66,6 +67,7 @@ export async function buildApp(
   });
   drainOnClose(app);
   requireSignIn(app, services);
+  await compressReplies(app);
   await serveOpenApi(app);
   for (const addRoutes of RESOURCES) addRoutes(app, services);
   scheduleHousekeeping(app, services);

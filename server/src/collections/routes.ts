@@ -1,6 +1,7 @@
 import { collectionSchema, outlineSchema, problemSchema } from '@atamakin/models';
 import type { FastifyReply } from 'fastify';
 import { idParamsSchema, replies, type Api } from '../http/api';
+import { sendCompressed } from '../http/compression';
 import type { Services } from '../services';
 import { ReplyCache, type VersionedReply } from './reply-cache';
 import { listCollections, listOpenProblems, listOutlines } from './rules';
@@ -9,8 +10,7 @@ export function collectionRoutes(api: Api, { repositories: { collections } }: Se
   const cache = new ReplyCache();
 
   async function send(reply: FastifyReply, content: VersionedReply<unknown>): Promise<void> {
-    const json = await cache.jsonOf(content);
-    await reply.type('application/json; charset=utf-8').send(json);
+    await sendCompressed(reply, await cache.jsonOf(content));
   }
 
   api.get(

@@ -17,5 +17,5 @@ test('loads again after a load has failed', async () => {
 
   const json = await cache.jsonOf({ key: 'list', version: 1, load });
 
-  expect(json.toString()).toBe('[1]');
+  expect(json.plain.toString()).toBe('[1]');
 });
