@@ -38,7 +38,7 @@ const passwordSchema = z.string().refine((password) => {
 export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export const providerSchema = z.enum(['apple', 'google']);
+const providerSchema = z.enum(['apple', 'google']);
 export type Provider = z.infer<typeof providerSchema>;
 
 export const nonceSchema = z.object({ nonce: z.string().min(1).max(200) });

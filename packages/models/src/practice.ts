@@ -14,7 +14,6 @@ export const attemptSchema = z.object({
   dailyDate: daySchema.nullable().default(null),
 });
 export type Attempt = z.infer<typeof attemptSchema>;
-export type AttemptMode = Attempt['mode'];
 export type AttemptResult = Attempt['result'];
 
 export const sessionSchema = z

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { noteCollectionSchema, noteItemSchema } from './notes';
 import { attemptSchema, sessionSchema } from './practice';
 
-export const recordBatchSchema = z.object({
+const recordBatchSchema = z.object({
   attempts: z.array(attemptSchema),
   sessions: z.array(sessionSchema),
   noteCollections: z.array(noteCollectionSchema),
@@ -22,7 +22,7 @@ export const uploadSchema = z.object({
 });
 export type Upload = z.infer<typeof uploadSchema>;
 
-export const refusalSchema = z.enum([
+const refusalSchema = z.enum([
   'invalid',
   'notYours',
   'unknownContent',
@@ -32,7 +32,7 @@ export const refusalSchema = z.enum([
 ]);
 export type Refusal = z.infer<typeof refusalSchema>;
 
-export const verdictSchema = z.discriminatedUnion('status', [
+const verdictSchema = z.discriminatedUnion('status', [
   z.object({ id: z.string(), status: z.literal('saved') }),
   z.object({
     id: z.string().nullable(),
