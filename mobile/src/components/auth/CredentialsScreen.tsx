@@ -43,7 +43,9 @@ function CredentialsScreen({ action }: { action: 'signUp' | 'signIn' }): ReactEl
           <EmailField control={control} onNext={() => setFocus('password')} />
           <PasswordField control={control} isNew={action === 'signUp'} onSubmit={submit} />
         </Card>
-        {error && <SignInFailure error={error} onRetry={submit} />}
+        {error && (
+          <SignInFailure error={error} refusal={t('auth.badCredentials')} onRetry={submit} />
+        )}
         <Button
           label={t(`auth.${action}`)}
           disabled={!formState.isValid}

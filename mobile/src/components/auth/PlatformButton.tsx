@@ -27,7 +27,9 @@ export function PlatformButton({ platform }: { platform: PlatformSignIn }): Reac
   return (
     <>
       <platform.Button onPress={() => mutate()} />
-      {error && <SignInFailure error={error} onRetry={mutate} />}
+      {error && (
+        <SignInFailure error={error} refusal={t('auth.platformRefused')} onRetry={mutate} />
+      )}
     </>
   );
 }

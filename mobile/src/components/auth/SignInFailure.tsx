@@ -8,10 +8,12 @@ import { errorCodeOf } from '@/services/api-error';
 
 interface Props {
   error: Error;
+  /** What to say when the server does not accept the credentials. */
+  refusal: string;
   onRetry: () => void;
 }
 
-export function SignInFailure({ error, onRetry }: Props): ReactElement {
+export function SignInFailure({ error, refusal, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const code = errorCodeOf(error);
 
@@ -31,6 +33,7 @@ export function SignInFailure({ error, onRetry }: Props): ReactElement {
       </View>
     );
   }
-  const named = code === 'badCredentials' || code === 'emailTaken' || code === 'throttled';
+  if (code === 'badCredentials') return <Notice tone="wrong" message={refusal} />;
+  const named = code === 'emailTaken' || code === 'throttled';
   return <Notice tone="wrong" message={t(`auth.${named ? code : 'failed'}`)} />;
 }

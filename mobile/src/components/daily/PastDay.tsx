@@ -29,11 +29,14 @@ export function PastDay({ day, level, problemId }: Props): ReactElement {
       disabled={problemId === undefined}
       onPress={() => openDaily(day, level)}
       hitSlop={2}
-      className="flex-1 items-center gap-1 rounded-row border border-line py-2"
+      className="flex-1 items-center rounded-row border border-line py-2"
       style={{ backgroundColor: tones[tone].tint }}
     >
       <Text variant="badge" color={tone} maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}>
         {formatDay(day, language, { weekday: 'short' })}
+      </Text>
+      <Text variant="label" color={tone} maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}>
+        {new Date(day).getUTCDate()}
       </Text>
       <Icon size={18} strokeWidth={3} color={tones[tone].solid} />
     </Touchable>

@@ -33,7 +33,7 @@ export function AccountCard(): ReactElement {
         <ConfirmDialog
           title={t('settings.signOutTitle')}
           message={t(waiting > 0 ? 'settings.signOutWaiting' : 'settings.signOutMessage')}
-          confirmLabel={t('settings.signOut')}
+          confirmLabel={t('settings.signOutConfirm')}
           onConfirm={signOut}
           onCancel={() => setConfirming(false)}
         />

@@ -2,7 +2,7 @@ import type { Translated } from '../translated';
 
 export const en = {
   tagline: 'See the mate. One problem at a time.',
-  pitch: 'Tsume and tesuji for every day, even without a signal.',
+  pitch: 'Daily tsume and tesuji, even with no signal.',
   signUp: 'Create account',
   signIn: 'Sign in',
   signUpTitle: 'Create your account',
@@ -13,9 +13,10 @@ export const en = {
   hidePassword: 'Hide password',
   emailInvalid: 'Enter an address like name@example.com',
   passwordLength: 'Use {{min}} to {{max}} characters',
-  passwordHelp: "At least {{min}} characters. Keep it safe: it can't be reset.",
+  passwordHelp: "At least {{min}} characters. Keep it somewhere safe: it can't be reset.",
   offline: 'Connect to sign in',
   badCredentials: "That e-mail and password don't match an account",
+  platformRefused: "That sign-in wasn't accepted. If you deleted this account, wait a day.",
   emailTaken: 'That e-mail is already in use. Try signing in.',
   throttled: 'Too many tries. Wait a few minutes and try again.',
   failed: "Couldn't sign you in. Try again in a moment.",
@@ -40,6 +41,8 @@ export const ja: Translated<typeof en> = {
   passwordHelp: '{{min}}文字以上。再設定はできないため、大切に保管してください。',
   offline: 'ログインするには接続してください',
   badCredentials: 'メールアドレスまたはパスワードが違います',
+  platformRefused:
+    'ログインを受け付けられませんでした。アカウントを削除した場合は、1日お待ちください。',
   emailTaken: 'このメールアドレスは登録済みです。ログインをお試しください。',
   throttled: '試行回数が多すぎます。数分後にお試しください。',
   failed: 'ログインできませんでした。しばらくしてからお試しください。',
