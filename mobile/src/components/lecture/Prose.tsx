@@ -9,10 +9,9 @@ import { openLink } from '@/components/ui/open-link';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { markdownParser } from './markdown-parser';
+import { TextWithMoves } from './TextWithMoves';
 
 const HTTPS = /^https:\/\//i;
-const JAPANESE_MOVE = /[▲△](?:同|[１-９][一二三四五六七八九])./g;
-const WORD_JOINER = '\u2060';
 
 /** Japanese fills its lines more densely, and needs more room between them. */
 function Line({ children }: { children: ReactNode }): ReactElement {
@@ -38,11 +37,6 @@ function span(className: string): RenderFunction {
       </Span>
     );
   };
-}
-
-/** A Japanese line may break between any two characters, but should not inside `▲５二金`. */
-function renderText({ content }: ASTNode): string {
-  return content.replace(JAPANESE_MOVE, (move) => Array.from(move).join(WORD_JOINER));
 }
 
 function renderTextGroup({ key }: ASTNode, children: ReactNode, [parent]: ASTNode[]): ReactElement {
@@ -123,7 +117,7 @@ const RULES: RenderRules = {
   code_block: renderCode,
   fence: renderCode,
   textgroup: renderTextGroup,
-  text: renderText,
+  text: ({ key, content }) => <TextWithMoves key={key} text={content} />,
   strong: span('font-bold'),
   em: span('italic'),
   s: span('line-through'),
