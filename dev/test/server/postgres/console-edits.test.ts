@@ -139,6 +139,17 @@ test.each([
   await expect(updating).rejects.toThrow(rule);
 });
 
+test('refuses a subscription that expires at infinity', async () => {
+  const { user } = await signUp(api.app);
+
+  const granting = query(
+    "insert into entitlements (user_id, product_id, expires_at) values ($1, 'gift', 'infinity')",
+    [user.id],
+  );
+
+  await expect(granting).rejects.toThrow('entitlements_expires_at_is_a_real_date');
+});
+
 test('refuses a second daily for one date and level', async () => {
   const { date, level } = dailies.today;
 

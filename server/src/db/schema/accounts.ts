@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  check,
   index,
   integer,
   pgEnum,
@@ -11,7 +12,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant } from './instant';
+import { instant, isRealDate } from './instant';
 
 export const dailyLevel = pgEnum('daily_level', ['beginner', 'advanced']);
 export const identityProvider = pgEnum('identity_provider', ['password', 'apple', 'google']);
@@ -69,18 +70,22 @@ export const throttles = pgTable('throttles', {
   expiresAt: instant().notNull(),
 });
 
-export const entitlements = pgTable('entitlements', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  active: boolean().notNull().default(true),
-  productId: text().notNull(),
-  expiresAt: instant().notNull(),
-  source: entitlementSource().notNull().default('store'),
-  updatedAt: instant()
-    .notNull()
-    .default(sql`now()`),
-});
+export const entitlements = pgTable(
+  'entitlements',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    active: boolean().notNull().default(true),
+    productId: text().notNull(),
+    expiresAt: instant().notNull(),
+    source: entitlementSource().notNull().default('store'),
+    updatedAt: instant()
+      .notNull()
+      .default(sql`now()`),
+  },
+  (table) => [check('entitlements_expires_at_is_a_real_date', isRealDate(table.expiresAt))],
+);
 
 /** Which account each store purchase belongs to. */
 export const purchases = pgTable(

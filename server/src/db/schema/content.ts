@@ -20,7 +20,7 @@ import {
   type PgColumn,
 } from 'drizzle-orm/pg-core';
 import { dailyLevel } from './accounts';
-import { instant } from './instant';
+import { instant, isRealDate } from './instant';
 
 export const collectionKind = pgEnum('collection_kind', ['tsume', 'tesuji']);
 export const collectionOrigin = pgEnum('collection_origin', ['licensed', 'original']);
@@ -120,10 +120,7 @@ export const columns = pgTable(
   },
   (table) => [
     check('columns_title_is_not_blank', sql`btrim(${table.title}) <> ''`),
-    check(
-      'columns_published_at_is_a_real_date',
-      sql`${table.publishedAt} between '1900-01-01Z' and '9999-01-01Z'`,
-    ),
+    check('columns_published_at_is_a_real_date', isRealDate(table.publishedAt)),
     check('columns_motifs_have_no_null', hasNoNull(table.motifs)),
     check('columns_translations_are_text_by_language', isTextByLanguage(table.translations)),
   ],

@@ -1,0 +1,3 @@
+ALTER TABLE "columns" DROP CONSTRAINT "columns_published_at_is_a_real_date";--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_expires_at_is_a_real_date" CHECK ("entitlements"."expires_at" between '1900-01-01Z' and '9999-12-31 23:59:59.999Z');--> statement-breakpoint
+ALTER TABLE "columns" ADD CONSTRAINT "columns_published_at_is_a_real_date" CHECK ("columns"."published_at" between '1900-01-01Z' and '9999-12-31 23:59:59.999Z');
