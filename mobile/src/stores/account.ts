@@ -41,6 +41,8 @@ interface OpenSignIn {
   token: string;
   userData: UserData;
   requests: AbortController;
+  /** A request for deletion got no reply, so a 401 is how this phone learns that it arrived. */
+  mayBeDeleted?: boolean;
 }
 
 /** Who is signed in on this phone. */
@@ -108,25 +110,26 @@ export class Account {
   private deleteAccount(): Promise<void> {
     return this.inTurn(async () => {
       if (!this.current) return;
-      const { token, userData } = this.current;
+      const { token } = this.current;
       try {
         await service.requestDeletion(createHttp(this.needs.apiUrl, { token }));
       } catch (error) {
-        if (errorCodeOf(error) === 'signedOut') await this.leave('expired');
+        const code = errorCodeOf(error);
+        if (code === 'signedOut' && this.current.mayBeDeleted) return this.erase(this.current);
+        if (code === 'unreachable') this.current.mayBeDeleted = true;
+        if (code === 'signedOut') await this.leave('expired');
         throw error;
       }
-      await this.close();
-      await new UserStorage(this.needs.storage, userData.userId)
-        .wipe()
-        .catch(this.needs.onSaveFailed);
-      await this.leave('deleted');
+      await this.erase(this.current);
     });
   }
 
   /** A 401 for a token that has since been replaced signs nobody out. */
   private expire(token: string): Promise<void> {
     return this.inTurn(async () => {
-      if (this.current?.token === token) await this.leave('expired');
+      if (this.current?.token !== token) return;
+      if (this.current.mayBeDeleted) await this.erase(this.current);
+      else await this.leave('expired');
     });
   }
 
@@ -138,6 +141,13 @@ export class Account {
     this.current = { token, userData, requests };
     this.store.setState({ status: 'signedIn', signedOutReason: null, userData });
     void userData.catchUp();
+  }
+
+  private async erase({ userData }: OpenSignIn): Promise<void> {
+    await this.close();
+    const storage = new UserStorage(this.needs.storage, userData.userId);
+    await storage.wipe().catch(this.needs.onSaveFailed);
+    await this.leave('deleted');
   }
 
   private async leave(signedOutReason: SignedOutReason | null): Promise<void> {

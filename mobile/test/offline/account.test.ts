@@ -206,6 +206,21 @@ describe('deleting the account', () => {
     expect(phone.account.store.getState().signedOutReason).toBe('deleted');
   });
 
+  test.each([
+    ['the next sync', (phone) => phone.reconnect()],
+    ['a second try', (phone) => phone.account.actions.deleteAccount()],
+  ])("wipes the device's copy at %s when its reply was lost", async (_when, carryOn) => {
+    const phone = await world.signedInPhone();
+    await phone.solve();
+    phone.link.losesReplies = true;
+    await Promise.allSettled([phone.account.actions.deleteAccount()]);
+    phone.link.mend();
+
+    await carryOn(phone);
+
+    expect(phone.disk.keysWith('/users/')).toEqual([]);
+  });
+
   test("signs out the user's other phone at its next request", async () => {
     const [first, second] = [await world.signedInPhone(), await world.signedInPhone()];
 
