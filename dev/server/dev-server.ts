@@ -13,7 +13,7 @@ import { seedTestLogins } from './seed-test-logins';
 /** A migrated PostgreSQL database, or content to serve from memory. */
 export type Storage = { databaseUrl: string } | { content: Content };
 
-export interface DevServerOptions extends HttpOptions {
+interface DevServerOptions extends HttpOptions {
   /** Any free port by default. */
   port?: number;
   /** Loopback by default. */

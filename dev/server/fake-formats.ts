@@ -3,7 +3,7 @@
 export const FAKE_IDENTITY_PREFIX = 'fake-identity:';
 export const FAKE_RECEIPT_PREFIX = 'fake-receipt:';
 
-export interface FakeIdentity {
+interface FakeIdentity {
   sub: string;
   email?: string | null;
   nonce: string;

@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
-export type LoggedError = {
+type LoggedError = {
   type: string;
   message: string;
   stack: string;

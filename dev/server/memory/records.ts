@@ -1,11 +1,5 @@
-import type { RecordBatch, RecordKind } from '@atamakin/models';
-import {
-  deletedNoteIds,
-  idsNamedBy,
-  RECORD_KINDS,
-  type RecordOf,
-  type StoredRecords,
-} from '@atamakin/server/sync/records';
+import { RECORD_KINDS, type RecordBatch, type RecordKind, type RecordOf } from '@atamakin/models';
+import { deletedNoteIds, idsNamedBy, type StoredRecords } from '@atamakin/server/sync/records';
 import type { RecordRepository } from '@atamakin/server/sync/repository';
 import type { Content } from './content';
 import { deleteWhere } from './delete-where';

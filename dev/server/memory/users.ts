@@ -1,6 +1,5 @@
-import type { Entitlement, RecordKind } from '@atamakin/models';
+import type { Entitlement, RecordKind, RecordOf } from '@atamakin/models';
 import type { Account, Identity } from '@atamakin/server/accounts/repository';
-import type { RecordOf } from '@atamakin/server/sync/records';
 
 /** One user's records of one kind, by id. */
 export type RecordTable<Row> = Map<string, { record: Row; changeNumber: number }>;

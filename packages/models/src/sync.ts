@@ -10,6 +10,10 @@ const recordBatchSchema = z.object({
 });
 export type RecordBatch = z.infer<typeof recordBatchSchema>;
 export type RecordKind = keyof RecordBatch;
+export type RecordOf<Kind extends RecordKind> = RecordBatch[Kind][number];
+
+/** Parents come before the rows that refer to them. Records are stored and sent in this order. */
+export const RECORD_KINDS = ['sessions', 'attempts', 'noteCollections', 'noteItems'] as const;
 
 const uncheckedRowsSchema = z.array(z.unknown()).default([]);
 

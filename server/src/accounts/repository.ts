@@ -9,7 +9,7 @@ export interface Identity {
   subject: string;
 }
 
-export interface NewAccount extends Identity {
+interface NewAccount extends Identity {
   email: string | null;
   passwordHash: string | null;
   createdAt: string;

@@ -3,7 +3,7 @@ import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyG
 import { ApiError } from '../api-error';
 import type { Clock } from '../time';
 
-export interface IdentityClaims {
+interface IdentityClaims {
   subject: string;
   email: string | null;
   nonce: string;
@@ -14,7 +14,7 @@ export interface IdentityVerifier {
   verify(provider: Provider, identityToken: string): Promise<IdentityClaims | undefined>;
 }
 
-export interface ProviderSettings {
+interface ProviderSettings {
   issuers: string[];
   keysUrl: string;
   /** The audiences that mean our app. Without any, the provider is switched off. */

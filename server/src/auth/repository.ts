@@ -3,7 +3,7 @@ import { and, eq, gt, isNull, lte, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection';
 import { authTokens, entitlements, nonces, users } from '../db/schema';
 
-export interface TokenHolder {
+interface TokenHolder {
   userId: string;
   entitlement: Entitlement | null;
 }

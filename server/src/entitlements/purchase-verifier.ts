@@ -1,6 +1,6 @@
 import type { PurchaseProof } from '@atamakin/models';
 
-export interface VerifiedPurchase {
+interface VerifiedPurchase {
   /** Stays the same across renewals, as Apple's original transaction id does. */
   purchaseId: string;
   productId: string;

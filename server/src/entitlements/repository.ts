@@ -3,7 +3,7 @@ import { and, eq, exists, isNotNull, lt, or } from 'drizzle-orm';
 import type { Database } from '../db/connection';
 import { entitlements, purchases, users } from '../db/schema';
 
-export interface PurchaseClaim {
+interface PurchaseClaim {
   store: PurchaseProof['store'];
   purchaseId: string;
   userId: string;

@@ -2,12 +2,11 @@
  * Records cross the database connection as JSON, so that one prepared statement reads or writes
  * any number of them. The SQL for that is derived here from the tables' own columns.
  */
-import type { RecordKind } from '@atamakin/models';
+import { RECORD_KINDS, type RecordKind } from '@atamakin/models';
 import { getTableColumns, sql, type SQL, type SQLChunk } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { attempts, noteCollections, noteItems, sessions } from '../db/schema';
-import { RECORD_KINDS } from './records';
 
 export const RECORD_TABLES = { sessions, attempts, noteCollections, noteItems };
 

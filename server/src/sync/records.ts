@@ -1,14 +1,4 @@
-import type { RecordBatch, RecordKind } from '@atamakin/models';
-
-export type RecordOf<Kind extends RecordKind> = RecordBatch[Kind][number];
-
-/** Parents come before the rows that refer to them. */
-export const RECORD_KINDS = [
-  'sessions',
-  'attempts',
-  'noteCollections',
-  'noteItems',
-] as const satisfies RecordKind[];
+import { RECORD_KINDS, type RecordBatch, type RecordKind } from '@atamakin/models';
 
 /** The ids that a batch holds or refers to. */
 export type NamedIds = Record<RecordKind | 'problems' | 'collections', string[]>;

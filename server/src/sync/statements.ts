@@ -1,8 +1,8 @@
-import type { RecordBatch, RecordKind } from '@atamakin/models';
+import { RECORD_KINDS, type RecordBatch, type RecordKind } from '@atamakin/models';
 import { sql, type SQL } from 'drizzle-orm';
 import { defineStatement, type Statement } from '../db/statement';
 import { batchAsJson, RECORD_TABLES, upsertFromJson } from './record-json';
-import { RECORD_KINDS, type NamedIds, type StoredRecords } from './records';
+import type { NamedIds, StoredRecords } from './records';
 
 const userId = sql.placeholder('userId');
 const after = sql.placeholder('after');

@@ -1,5 +1,4 @@
-import { errorBodySchema } from '@atamakin/models';
-import { RECORD_KINDS } from '@atamakin/server/sync/records';
+import { errorBodySchema, RECORD_KINDS } from '@atamakin/models';
 import fc from 'fast-check';
 import type { InjectOptions } from 'fastify';
 import { expect, test } from 'vitest';

@@ -15,7 +15,7 @@ import { clientOf, type Client } from './client';
 import { CONTENT, NOW } from './content';
 
 /** Its fields are filled in before the first test. Its clock stands at NOW when each test starts. */
-export interface TestApi {
+interface TestApi {
   app: FastifyInstance;
   services: Services;
   guest: Client;

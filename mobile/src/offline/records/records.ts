@@ -1,4 +1,10 @@
-import type { RecordBatch, RecordKind, Refusal, Session } from '@atamakin/models';
+import {
+  RECORD_KINDS,
+  type RecordKind,
+  type RecordOf,
+  type Refusal,
+  type Session,
+} from '@atamakin/models';
 import { createStore } from 'zustand/vanilla';
 import type { Saver } from '../storage/saver';
 import { StoredValue } from '../storage/stored-value';
@@ -8,14 +14,10 @@ import { compareText, SortedRows } from './groups';
 import { NoteIndex, type Notes } from './note-index';
 import { Table } from './table';
 
-/** Parents come before their children, on the device and in an upload. */
-export const RECORD_KINDS = ['sessions', 'attempts', 'noteCollections', 'noteItems'] as const;
-
-export type RowOf<Kind extends RecordKind> = RecordBatch[Kind][number];
-type Tables = { [Kind in RecordKind]: Table<RowOf<Kind>> };
+type Tables = { [Kind in RecordKind]: Table<RecordOf<Kind>> };
 
 export type RefusedRow<Kinds extends RecordKind = RecordKind> = {
-  [Kind in Kinds]: { kind: Kind; row: RowOf<Kind>; reason: Refusal };
+  [Kind in Kinds]: { kind: Kind; row: RecordOf<Kind>; reason: Refusal };
 }[Kinds];
 
 export interface RecordsState {

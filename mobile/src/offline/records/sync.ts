@@ -3,15 +3,17 @@ import {
   mergeNoteCollections,
   mergeNoteItems,
   mergeSessions,
+  RECORD_KINDS,
   type Changes,
   type RecordBatch,
   type RecordKind,
+  type RecordOf,
   type Verdict,
 } from '@atamakin/models';
 import type { AxiosInstance } from 'axios';
 import { shallow } from 'zustand/vanilla/shallow';
 import { fetchChanges, uploadRecords } from '@/services/sync';
-import { RECORD_KINDS, type Records, type RowOf } from './records';
+import type { Records } from './records';
 import type { Table } from './table';
 
 /** Uploads what is waiting, then pulls what changed. It can be cut off and repeated at any point. */
@@ -54,7 +56,7 @@ function deletionsFirst<Row extends { deletedAt: string | null }>(rows: Iterable
 function applyVerdicts<Kind extends RecordKind>(
   records: Records,
   kind: Kind,
-  sent: RowOf<Kind>[],
+  sent: RecordOf<Kind>[],
   verdicts: Verdict[],
 ): void {
   const table = records.tables[kind];

@@ -27,7 +27,7 @@ export function after(sfen, line) {
 }
 
 /** The SFEN at the end of a game of random moves. */
-export const gameSfen = fc.array(fc.nat(), { maxLength: 160, size: 'max' }).map((choices) => {
+const gameSfen = fc.array(fc.nat(), { maxLength: 160, size: 'max' }).map((choices) => {
   let position = parseSfen(INITIAL_SFEN);
   for (const choice of choices) {
     const moves = legalMoves(position);
