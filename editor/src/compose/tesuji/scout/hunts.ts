@@ -27,12 +27,12 @@ const PAWN_AND_FOLLOWERS: HandRole[] = ['pawn', 'pawn', 'bishop', 'silver', 'kni
 export const HUNTS: Record<TesujiMotif, Hunt> = {
   silverFork: huntWith('silver', 1),
   knightFork: huntWith('knight', 1),
-  lanceSkewer: huntWith('lance', 4, { outOfPawns: 0.8 }),
+  lanceSkewer: huntWith('lance', 4, { outOfPawns: 0.9 }),
   bishopFork: huntWith('bishop', 5, { tries: 400 }),
   kingRookFork: huntWith('bishop', 2),
   pin: huntWith('bishop', 2),
   crossRook: huntWith('rook', 4, { trades: ['pawn'], invasions: 0 }),
-  strikingPawn: huntWith('pawn', 3, { trades: PAWN_AND_FOLLOWERS, invasions: 0.4, tries: 3000 }),
+  strikingPawn: huntWith('pawn', 3, { trades: PAWN_AND_FOLLOWERS, invasions: 0.3, tries: 2000 }),
   danglingPawn: huntWith('pawn', 0, { invasions: 0, outOfPawns: 0.9 }),
   focalPawn: huntWith('pawn', 1, { trades: PAWN_AND_FOLLOWERS, tries: 3000 }),
   joiningPawn: huntWith('pawn', 2, {

@@ -39,28 +39,28 @@ const LAST_CARELESS_RANK: Partial<Record<Role, number>> = {
   rook: 6,
 };
 
-/** The position had the players traded a piece of this role, so that sente has one to drop. */
+/**
+ * The position had the players traded a piece of this role, so that sente has one to drop. Often
+ * gote has dropped its own straight back.
+ */
 export function afterTrade(position: Position, role: HandRole, random: Random): Position {
-  const traded =
-    role === 'pawn' || role === 'lance'
-      ? fileTrade(position, role, random)
-      : pieceTrade(position, role, random);
-  return traded.reduce(intoHand, position);
+  const traded = role === 'pawn' ? pawnTrade(position, random) : pieceTrade(position, role, random);
+  const isDroppedBack = random.chance(0.6);
+  return traded
+    .filter(({ color }) => color === 'sente' || !isDroppedBack)
+    .reduce(intoHand, position);
 }
 
-/** The pawns of one file where they have come close, or the pawns and lances of one edge. */
-function fileTrade(position: Position, role: 'pawn' | 'lance', random: Random): PlacedPiece[] {
-  const file =
-    role === 'lance'
-      ? random.pick([1, 9])
-      : random.pick([random.between(1, 9), ...rookFiles(position)]);
-  const onFile = placedPieces(position).filter(
-    (piece) => fileOf(piece.square) === file && (piece.role === 'pawn' || piece.role === role),
+/** The pawns of one file on which sente's has advanced. */
+function pawnTrade(position: Position, random: Random): PlacedPiece[] {
+  const file = random.pick([random.between(1, 9), ...rookFiles(position)]);
+  const pawns = placedPieces(position).filter(
+    ({ role, square }) => role === 'pawn' && fileOf(square) === file,
   );
-  const pawn = onFile.find((piece) => piece.color === 'sente' && piece.role === 'pawn');
-  if (!pawn || rankOf(pawn.square) > MIDDLE + 1) return [];
-  // After a pawn exchange the defender often drops its pawn straight back.
-  return role === 'pawn' && random.chance(0.5) ? [pawn] : onFile;
+  const hasAdvanced = pawns.some(
+    ({ color, square }) => color === 'sente' && rankOf(square) <= MIDDLE + 1,
+  );
+  return hasAdvanced ? pawns : [];
 }
 
 function rookFiles(position: Position): number[] {
