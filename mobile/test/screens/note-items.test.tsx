@@ -61,7 +61,7 @@ describe('a note', () => {
 
     const thumbnails = await screen.findAllByRole('img');
 
-    expect(screen.getByLabelText('Review 500 problems')).toBeVisible();
+    expect(screen.getByLabelText('Review (500)')).toBeVisible();
     expect(thumbnails.length).toBeLessThan(20);
   });
 });
@@ -164,7 +164,7 @@ describe('Review', () => {
   test('runs the board over the items in order, and records reviews', async () => {
     const account = await openNote(ONE_OF_EACH);
 
-    await press('Review 2 problems');
+    await press('Review (2)');
     await play('G*4a');
     await press('Next');
     await play('S*2c');
@@ -179,7 +179,7 @@ describe('Review', () => {
     const account = await openNote(ONE_OF_EACH);
     await press('Strong', 'radio');
 
-    await press('Review 1 problem');
+    await press('Review (1)');
     await play('S*2c');
 
     await expectAttempts(account, [{ problemId: second.id }]);
@@ -197,7 +197,7 @@ describe('Review', () => {
   test('opens the Paywall on a locked problem', async () => {
     await openNote([item(sixth)]);
 
-    await press('Review 1 problem');
+    await press('Review (1)');
 
     expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeVisible();
   });

@@ -23,13 +23,13 @@ export function AddToNoteDialog({ problemId, suggestedTag, onClose }: Props): Re
   const { collections } = useNotes();
   const { createNote, addItem } = useNoteActions();
   const isFirst = collections.length === 0;
-  const [wantsNew, setWantsNew] = useState(isFirst);
+  const [wantsNew, setWantsNew] = useState(false);
   const [refusal, setRefusal] = useState<Refusal>();
   const nameForm = useNameForm(isFirst ? t('notes.add.firstName') : '');
   const itemForm = useItemForm({ tag: suggestedTag, memo: '' });
   const typed = { ...nameForm.formState.dirtyFields, ...itemForm.formState.dirtyFields };
   const hasRoom = collections.length < LIMITS.noteCollections;
-  const naming = wantsNew && hasRoom;
+  const naming = isFirst || (wantsNew && hasRoom);
 
   function add(note: NoteCollection, values: ItemValues): void {
     const { status } = addItem(note.id, { ...values, problemId });

@@ -37,7 +37,7 @@ export function NoteChoices({ problemId, refusal, onChoose }: Props): ReactEleme
         nestedScrollEnabled
         persistentScrollbar
         keyboardShouldPersistTaps="handled"
-        className="max-h-56"
+        className="max-h-48"
         contentContainerClassName="gap-2"
       >
         {notes.collections.map((note) => {

@@ -87,7 +87,7 @@ export function ItemList({ noteName, items }: Props): ReactElement {
           />
           <Footer className="border-t border-line bg-white">
             <Button
-              label={t('notes.note.review', { count: shown.length })}
+              label={t('notes.note.review', { number: shown.length })}
               icon={Play}
               onPress={() => review(shown)}
             />
