@@ -61,6 +61,7 @@ export function DailyProblemScreen(): ReactElement {
   const { date, level } = link.data;
   return (
     <ProblemFrame
+      hasBoard
       title={t('problem.dailyTitle', { level: t(`common.levels.${level}`) })}
       tag={{ text: formatDay(date, language, { month: 'short', day: 'numeric' }) }}
     >

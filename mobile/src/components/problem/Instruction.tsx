@@ -1,5 +1,6 @@
 import type { Problem } from '@atamakin/models';
 import { COLOR_MARKS, type Position } from '@atamakin/shogi';
+import Check from 'lucide-react-native/icons/check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +14,28 @@ interface Props {
   problem: Problem;
   /** Where the problem starts. */
   position: Position;
+  /** The learner has played a right move, and there is more to find. */
+  isOnTrack: boolean;
   hint?: string;
+}
+
+function OnTrack(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1 rounded-full bg-correct-tint px-2 py-1">
+      <Check size={14} color={tones.correct.solid} strokeWidth={3} />
+      <Text variant="label" color="correct" maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}>
+        {t('problem.onTrack')}
+      </Text>
+    </View>
+  );
 }
 
 /** What to do. A hint shares its two lines, so that the board keeps its size. */
 export function Instruction({
   problem: { instruction, mateLength },
   position,
+  isOnTrack,
   hint,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -61,9 +77,13 @@ export function Instruction({
       >
         {task}
       </Text>
-      <Text variant="label" aria-label={overview} maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}>
-        {t('problem.toMove', { color: COLOR_MARKS[position.turn] + side })}
-      </Text>
+      {isOnTrack ? (
+        <OnTrack />
+      ) : (
+        <Text variant="label" aria-label={overview} maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}>
+          {t('problem.toMove', { color: COLOR_MARKS[position.turn] + side })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -66,7 +66,12 @@ export function ProblemRound({
     <View className="flex-1 overflow-hidden">
       <Veiled when={outcome !== undefined && !movesOn}>
         <View className="min-h-[52px] justify-center py-1">
-          <Instruction problem={problem} position={puzzle.start} hint={hint.text} />
+          <Instruction
+            problem={problem}
+            position={puzzle.start}
+            isOnTrack={!outcome && round.state.played.length > 0}
+            hint={hint.text}
+          />
         </View>
       </Veiled>
       <Board

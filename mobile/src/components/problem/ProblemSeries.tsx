@@ -59,7 +59,11 @@ export function ProblemSeries({ title, mode, problemIds, startIndex = 0 }: Props
   }
 
   return (
-    <ProblemFrame title={title} tag={ids.length > 1 ? tag : undefined}>
+    <ProblemFrame
+      title={title}
+      tag={ids.length > 1 ? tag : undefined}
+      hasBoard={problem !== undefined}
+    >
       {problem ? (
         <ProblemPlayer problem={problem} onward={onward} onAttempt={record} />
       ) : (

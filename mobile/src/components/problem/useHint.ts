@@ -25,21 +25,22 @@ function namePiece({ before, move }: Step, language: Language): string {
     : t('problem.hintMove', { role, square: squareText(move.from, language) });
 }
 
-/** The editor's words come first, if there are any. After them, a hint names the piece to play. */
+/** The editor's words come first, if there are any, and then the piece. Each lasts for one move. */
 export function useHint(editorsHint: string | null, { puzzle, phase, ahead }: SolvingState): Hint {
   const language = useLanguage();
   const words = editorsHint?.trim() || undefined;
-  const [hasRead, setHasRead] = useStateFor<boolean>(puzzle);
+  const [readAt, setReadAt] = useStateFor<Step>(puzzle);
   const [askedAbout, setAskedAbout] = useStateFor<Step>(puzzle);
   const due = phase === 'toMove' ? ahead[0] : undefined;
   const pointed = askedAbout === due ? due : undefined;
-  const read = hasRead ? words : undefined;
+  const read = due && readAt === due ? words : undefined;
 
   function ask(): void {
-    if (words && !hasRead) {
-      setHasRead(true);
+    if (!due) return;
+    if (words && !readAt) {
+      setReadAt(due);
       AccessibilityInfo.announceForAccessibility(words);
-    } else if (due) {
+    } else {
       setAskedAbout(due);
       AccessibilityInfo.announceForAccessibility(namePiece(due, language));
     }
@@ -48,7 +49,7 @@ export function useHint(editorsHint: string | null, { puzzle, phase, ahead }: So
   return {
     text: pointed ? namePiece(pointed, language) : read,
     spot: pointed && originOf(pointed.move),
-    offer: hasRead ? 'whichPiece' : 'hint',
+    offer: readAt ? 'whichPiece' : 'hint',
     ask,
   };
 }

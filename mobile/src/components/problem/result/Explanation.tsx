@@ -22,13 +22,13 @@ export function Explanation({ editorsText, state }: Props): ReactElement | null 
   if (state.phase === 'correct' && state.offScript)
     paragraphs.push(t('problem.alternative', { moves: moves.join(' ') }));
   if (leavesFutileBlocks(state)) paragraphs.push(t('problem.futileBlocks'));
-  if (editorsText.trim()) paragraphs.push(editorsText.trim());
+  if (editorsText.trim()) paragraphs.push(...editorsText.trim().split(/\n\s*\n/));
 
   if (paragraphs.length === 0) return null;
   return (
     <View className="gap-2 rounded-row bg-primary-tint px-3 py-2">
-      {paragraphs.map((paragraph) => (
-        <Text key={paragraph} variant="small">
+      {paragraphs.map((paragraph, index) => (
+        <Text key={index} variant="small">
           {paragraph}
         </Text>
       ))}
