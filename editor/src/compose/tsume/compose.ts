@@ -1,33 +1,44 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildCollection } from '../../library/collection';
-import { writeCollectionFile } from '../../library/collection-file';
+import { readCollectionFile, writeCollectionFile } from '../../library/collection-file';
 import { collectionPath } from '../../library/paths';
 import type { ComposeOptions } from '../verb';
 import { search } from './search/search';
 import { candidateOf } from './selection/candidate';
 import { CATALOGUE, type Brief } from './selection/catalogue';
 import { select, type Selection } from './selection/select';
-import { SHOP_WINDOWS } from './selection/shop-windows';
 import { writeProblem } from './text/problem';
 
-/** Enough to fill every collection with plenty left over. */
-const ROUNDS = 200;
+/** Enough to fill the whole catalogue from nothing. */
+const ROUNDS = 250;
 
-function openingOf(brief: Brief): Selection {
-  const problems = (SHOP_WINDOWS[brief.name] ?? []).map(([sfen, moves]) =>
-    candidateOf({ sfen, solution: moves.split(' ') }),
-  );
-  return { brief, problems };
+function readPublished(brief: Brief): Selection {
+  const path = collectionPath(brief.name);
+  const problems = existsSync(path) ? readCollectionFile(path).problems : [];
+  return { brief, problems: problems.map(candidateOf) };
 }
 
+function vacanciesOf({ brief, problems }: Selection): number {
+  return Object.values(brief.counts).reduce((total, count) => total + count) - problems.length;
+}
+
+function publish(selection: Selection): void {
+  const { name, heading } = selection.brief;
+  const drafts = selection.problems.map(({ study }) => writeProblem(study));
+  writeCollectionFile(collectionPath(name), buildCollection(name, heading, drafts));
+  const vacancies = vacanciesOf(selection);
+  console.error(
+    `${heading.title}: ${drafts.length} problems${vacancies > 0 ? `, ${vacancies} short` : ''}`,
+  );
+}
+
+/** Learners' records point at the published problems, so those stay and only vacancies are filled. */
 export async function composeTsume({ seed, workers, workDir }: ComposeOptions): Promise<void> {
+  const published = CATALOGUE.map(readPublished);
+  const isFull = published.every((selection) => vacanciesOf(selection) <= 0);
+  if (isFull) console.error('Every collection is full, so only the text is written afresh.');
   const workPath = join(workDir, `tsume-${seed}.jsonl`);
-  const found = await search({ seed, rounds: ROUNDS, workers, workPath });
-  for (const { brief, problems } of select(CATALOGUE.map(openingOf), found.map(candidateOf))) {
-    const { name, heading, counts } = brief;
-    const drafts = problems.map(({ study }) => writeProblem(study));
-    writeCollectionFile(collectionPath(name), buildCollection(name, heading, drafts));
-    const wanted = Object.values(counts).reduce((total, count) => total + count);
-    console.error(`${heading.title}: ${drafts.length} of ${wanted} problems`);
-  }
+  const found = isFull ? [] : await search({ seed, rounds: ROUNDS, workers, workPath });
+  select(published, found.map(candidateOf)).forEach(publish);
 }

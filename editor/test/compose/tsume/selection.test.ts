@@ -18,12 +18,13 @@ import {
 
 const candidate = (problem: Study, fields: Partial<Candidate> = {}) => ({
   ...candidateOf(problem),
+  charm: 3,
   traits: [],
   ...fields,
 });
-const asking = (wishes: Partial<Brief>, opening: Study[] = []) => ({
+const asking = (wishes: Partial<Brief>, published: Study[] = []) => ({
   brief: { ...CATALOGUE[0], ...wishes },
-  problems: opening.map(candidateOf),
+  problems: published.map(candidateOf),
 });
 const studiesOf = (problems: Candidate[]) => problems.map((problem) => problem.study);
 
@@ -54,9 +55,37 @@ describe('select', () => {
   });
 
   test('stays short rather than take a dull problem', () => {
-    const [{ problems }] = select([asking({ counts: { 5: 1 } })], [candidateOf(EXCHANGE)]);
+    const [{ problems }] = select([asking({ counts: { 5: 1 } })], [candidate(EXCHANGE)]);
 
     expect(problems).toEqual([]);
+  });
+
+  test('stays short rather than take a charmless problem', () => {
+    const [{ problems }] = select(
+      [asking({ counts: { 3: 1 } })],
+      [candidate(DECOY, { charm: -2 })],
+    );
+
+    expect(problems).toEqual([]);
+  });
+
+  test('keeps a published problem, however charming a new one is', () => {
+    const [{ problems }] = select(
+      [asking({ counts: { 3: 1 } }, [DECOY])],
+      [candidate(PIN, { charm: 99 })],
+    );
+
+    expect(studiesOf(problems)).toEqual([DECOY]);
+  });
+
+  test('takes a three-move line twice at most', () => {
+    const sameLine = ['9/7kl/5+P1l1', '9/7ks/5G1n1', '9/7kg/5S1s1'].map((ranks) =>
+      candidate(study(`${ranks}/9/9/9/9/9/9 b BG 1`, 'B*3a 2b3a G*3b')),
+    );
+
+    const [{ problems }] = select([asking({ counts: { 3: 3 } })], sameLine);
+
+    expect(problems).toHaveLength(2);
   });
 
   test('shares the best problems between collections', () => {
@@ -76,7 +105,10 @@ describe('select', () => {
   test.each([
     ['itself', DECOY],
     ['its mirror image', study('9/pk7/1p1+P5/9/9/9/9/9/9 b BG2rb3g4s4n4l15p 1', 'B*7a 8b7a G*7b')],
-    ['its line among other guards', study('9/7kl/5+P1l1/9/9/9/9/9/9 b BG 1', 'B*3a 2b3a G*3b')],
+    [
+      'its squares played with other pieces',
+      study('9/7kp/5G1p1/9/9/9/9/9/9 b GS 1', 'S*3a 2b3a G*3b'),
+    ],
     [
       'its diagram with one piece changed',
       study('9/7kp/5+P1p1/9/9/9/9/9/9 b RG 1', 'R*2a 2b2a G*3b'),
@@ -88,7 +120,7 @@ describe('select', () => {
   ])("counts as a problem's near-copy %s", (_, copy) => {
     const collections = [asking({ counts: { 3: 1 } }, [DECOY]), asking({ counts: { 3: 1, 5: 1 } })];
 
-    const [, { problems }] = select(collections, [candidateOf(copy)]);
+    const [, { problems }] = select(collections, [candidate(copy)]);
 
     expect(problems).toEqual([]);
   });

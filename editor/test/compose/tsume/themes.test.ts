@@ -3,22 +3,26 @@ import { THEMES } from '../../../src/compose/tsume/analysis/themes';
 import * as problems from './problems';
 
 describe("a piece's theme", () => {
-  test('suits a problem whose key and mate the piece makes', () => {
-    expect(THEMES.gold(problems.TAIL_GOLD)).toBe(true);
+  test('fully suits a problem whose every check the piece makes', () => {
+    expect(THEMES.gold(problems.TAIL_GOLD)).toBe(1);
+  });
+
+  test('partly suits a problem whose key gives the piece up', () => {
+    expect(THEMES.bishop(problems.DECOY)).toBe(0.5);
   });
 
   test('counts the promoted piece too', () => {
-    const dragonMate = problems.study('9/9/9/8k/9/5B3/7+R1/9/9 b rb4g4s4n4l18p 1', '2g2d');
+    const horseMates = problems.study('9/6ps1/4S1k2/7p1/5+B3/2B6/9/9/9 b - 1', '7f4c+ 3c4c 4e4d');
 
-    expect(THEMES.rook(dragonMate)).toBe(true);
+    expect(THEMES.bishop(horseMates)).toBe(1);
   });
 
   test('does not suit a problem that the piece only finishes', () => {
-    expect(THEMES.gold(problems.DECOY)).toBe(false);
+    expect(THEMES.gold(problems.DECOY)).toBe(0);
   });
 
-  test('does not suit a problem that the piece only starts', () => {
-    expect(THEMES.bishop(problems.DECOY)).toBe(false);
+  test('does not suit a problem that the piece only opens with one check', () => {
+    expect(THEMES.bishop(problems.OPENED_LINE)).toBe(0);
   });
 });
 
@@ -27,20 +31,20 @@ describe('the discovery theme', () => {
     ['a discovered check', problems.DISCOVERED_CHECK],
     ['a double check', problems.DOUBLE_CHECK],
   ])('suits a problem whose key is %s', (_, study) => {
-    expect(THEMES.discovery(study)).toBe(true);
+    expect(THEMES.discovery(study)).toBeGreaterThan(0);
   });
 
   test('does not suit a pin', () => {
-    expect(THEMES.discovery(problems.PIN)).toBe(false);
+    expect(THEMES.discovery(problems.PIN)).toBe(0);
   });
 });
 
 describe('the escape theme', () => {
   test('suits a problem whose key blocks the escape', () => {
-    expect(THEMES.escapeBlock(problems.ESCAPE_BLOCK)).toBe(true);
+    expect(THEMES.escapeBlock(problems.ESCAPE_BLOCK)).toBeGreaterThan(0);
   });
 
   test('does not suit a problem that blocks an escape only on the way', () => {
-    expect(THEMES.escapeBlock(problems.PAWN_DROP_TRAP)).toBe(false);
+    expect(THEMES.escapeBlock(problems.PAWN_DROP_TRAP)).toBe(0);
   });
 });

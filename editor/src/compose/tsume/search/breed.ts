@@ -35,7 +35,9 @@ const PLAIN_LINE_CHANCE = 0.05;
 const PLAIN_PROBLEM_CHANCE = 0.1;
 /** By length. Random diagrams start new families, but hardly ever hold a sound longer mate. */
 const SCATTER_CHANCE: Record<number, number> = { 1: 0.6, 3: 0.1 };
-const LENGTHEN_CHANCE = 0.55;
+/** By length. The shorter the mate, the fewer lines there are to go round. */
+const ENOUGH_OF_A_LINE: Record<number, number> = { 1: 15, 3: 1.5 };
+const LENGTHEN_CHANCE = 0.7;
 /** Far less than the check of the library allows, so that whatever is proved here passes there. */
 const PROVING_NODES = 60_000;
 
@@ -73,14 +75,11 @@ function isWorthRefining({ start, line }: Draft, census: Census, random: Random)
   if (legalityFlaw(start, line)) return false;
   const steps = stepsOf(start, line);
   if (!isGoodLine(steps) && !random.chance(PLAIN_LINE_CHANCE)) return false;
-  const crowding = (key: string, enough: number): number => ((census.get(key) ?? 0) / enough) ** 2;
-  const sameSolution =
-    line.length === 1
-      ? crowding(lineKey(steps), 15)
-      : crowding(lineKey(steps), 0.2) +
-        crowding(recastKey(steps), 0.3) +
-        crowding(endingKey(steps), 3);
-  return random.chance(1 / (1 + sameSolution + crowding(settingKey(start), 15)));
+  const crowding = (key: string, enough: number): number => ((census.get(key) ?? 0) / enough) ** 4;
+  const sameLine = crowding(lineKey(steps), ENOUGH_OF_A_LINE[line.length] ?? 0.2);
+  const similarLine =
+    line.length === 1 ? 0 : crowding(recastKey(steps), 0.2) + crowding(endingKey(steps), 3);
+  return random.chance(1 / (1 + sameLine + similarLine + crowding(settingKey(start), 15)));
 }
 
 /** The sound problems that the batch finds. The same batch always finds the same ones. */

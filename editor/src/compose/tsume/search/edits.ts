@@ -15,6 +15,7 @@ import {
 import { HOME_DEFENDERS, looksOdd } from '../analysis/naturalness';
 import { ATTACKER, DEFENDER, distance, isRanging } from '../board';
 import type { Random } from '../random';
+import type { Verdict } from './screen';
 import { kingIn, type Sketch } from './sketch';
 
 type Edit = (sketch: Sketch, random: Random) => Sketch;
@@ -212,19 +213,25 @@ const MUTATIONS: [Edit, number][] = [
   [slide, 1.5],
 ];
 
-/** Adds a defender on the square, or a piece of either side that watches it. */
-function withWatchOver(sketch: Sketch, target: Square, random: Random): Sketch {
-  const color = random.chance(0.8) ? DEFENDER : ATTACKER;
-  const piece = { color, role: random.weighted(BOARD_ODDS[color]), square: target } as const;
-  const square = color === DEFENDER && random.chance(0.5) ? target : pickOrigin(piece, random);
-  if (square === undefined || looksOdd({ ...piece, square })) return sketch;
-  return withAdded(sketch, { ...piece, square });
+function withPieceOn(sketch: Sketch, color: Color, square: Square, random: Random): Sketch {
+  const piece = { color, role: random.weighted(BOARD_ODDS[color]), square };
+  return looksOdd(piece) ? sketch : withAdded(sketch, piece);
 }
 
-/** `trouble` is a square on which a saving reply or a second solution lands. */
-export function repaired(sketch: Sketch, trouble: Square, random: Random): Sketch {
-  const watched = random.chance(0.7) ? withWatchOver(sketch, trouble, random) : sketch;
-  return watched === sketch ? random.weighted(REPAIRS)(sketch, random) : watched;
+function withWatchOver(sketch: Sketch, color: Color, target: Square, random: Random): Sketch {
+  const role = random.weighted(BOARD_ODDS[color]);
+  const square = pickOrigin({ color, role, square: target }, random);
+  if (square === undefined || looksOdd({ color, role, square })) return sketch;
+  return withAdded(sketch, { color, role, square });
+}
+
+/** Mostly fills a troublesome square with a defender, or has the side that needs it watch it. */
+export function repaired(sketch: Sketch, { grade, troubles }: Verdict, random: Random): Sketch {
+  const square = random.pick(troubles);
+  const aimed = random.chance(0.6)
+    ? withPieceOn(sketch, DEFENDER, square, random)
+    : withWatchOver(sketch, grade === 'notForced' ? ATTACKER : DEFENDER, square, random);
+  return aimed !== sketch && random.chance(0.8) ? aimed : random.weighted(REPAIRS)(sketch, random);
 }
 
 export function touchedUp(sketch: Sketch, random: Random): Sketch {

@@ -26,7 +26,7 @@ export interface Draft {
 /** How many edits in a row may fail to help before the diagram is given up. */
 const PATIENCE: Partial<Record<Grade, number>> = { notForced: 8, secondAnswer: 16, slowerMate: 20 };
 
-const POLISH_TRIES = 300;
+const POLISH_TRIES = 150;
 
 /** The quickest mate if it has this length, with any piece that it does not use out of the hand. */
 export function draftOf(position: Position, length: number): Draft | undefined {
@@ -45,7 +45,7 @@ function repair({ start, line }: Draft, random: Random): Position | undefined {
   let best = { position: start, sketch: sketchOf(start), verdict: screen(start, line) };
   let failures = 0;
   while (failures < (PATIENCE[best.verdict.grade] ?? 0)) {
-    const sketch = repaired(best.sketch, random.pick(best.verdict.troubles), random);
+    const sketch = repaired(best.sketch, best.verdict, random);
     const position = positionOf(sketch, line.length);
     const verdict = position && screen(position, line);
     if (verdict && isBetter(verdict, best.verdict)) {

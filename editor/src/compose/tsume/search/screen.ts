@@ -1,7 +1,6 @@
 // How near a line is to being sound, by searches cheap enough to run after every edit.
 import {
   findMate,
-  findMateWith,
   findMatingMoves,
   isSameMove,
   legalMoves,
@@ -16,7 +15,7 @@ import { isAttack, stepsOf, type Step } from '../../../soundness/steps';
 
 /** From least to most promising. A `plausible` line still has to pass the full proof. */
 const GRADES = [
-  'unplayable',
+  'hopeless',
   'unsettled',
   'notForced',
   'secondAnswer',
@@ -31,6 +30,10 @@ export interface Verdict {
   troubles: Square[];
 }
 
+/** A diagram with more is hardly ever repaired. */
+const MOST_TROUBLES = 2;
+const HOPELESS: Verdict = { grade: 'hopeless', troubles: [] };
+
 /** A diagram that is costly to search is too loose to end up sound, so the budget is small. */
 export function quickSearch(maxLength: number, nodeBudget: number = 2_000): SearchOptions {
   return { maxLength, strict: true, nodeBudget };
@@ -43,14 +46,15 @@ export function isBetter(verdict: Verdict, than: Verdict): boolean {
 }
 
 function findEscapes(attacks: Step[]): Verdict | undefined {
-  for (const { before, move, after, left } of attacks) {
-    const mate = findMateWith(before, move, quickSearch(left));
-    if (mate.status === 'unknown') return { grade: 'unsettled', troubles: [] };
-    if (mate.status === 'mate') continue;
-    const escapes = legalMoves(after).filter(
-      (reply) => findMate(playMove(after, reply), quickSearch(left - 2)).status !== 'mate',
-    );
-    return { grade: 'notForced', troubles: escapes.map(({ to }) => to) };
+  for (const { after, left } of attacks) {
+    const troubles: Square[] = [];
+    for (const reply of legalMoves(after)) {
+      const { status } = findMate(playMove(after, reply), quickSearch(left - 2));
+      if (status === 'unknown') return { grade: 'unsettled', troubles: [] };
+      if (status === 'none') troubles.push(reply.to);
+      if (troubles.length > MOST_TROUBLES) return HOPELESS;
+    }
+    if (troubles.length > 0) return { grade: 'notForced', troubles };
   }
   return undefined;
 }
@@ -61,15 +65,16 @@ function findRivals(attacks: Step[], margin: number, grade: Grade): Verdict | un
     const result = findMatingMoves(before, quickSearch(left + margin, 4_000 + margin * 6_000));
     if (result.status !== 'mate') return { grade: 'unsettled', troubles: [] };
     troubles.push(...result.moves.filter((other) => !isSameMove(other, move)).map(({ to }) => to));
+    if (troubles.length > MOST_TROUBLES) return HOPELESS;
   }
   return troubles.length > 0 ? { grade, troubles } : undefined;
 }
 
 export function screen(start: Position, line: Move[]): Verdict {
-  if (legalityFlaw(start, line)) return { grade: 'unplayable', troubles: [] };
+  if (legalityFlaw(start, line)) return HOPELESS;
   const steps = stepsOf(start, line);
   const [replayFlaw] = replayFlaws(steps);
-  if (replayFlaw) return { grade: 'unplayable', troubles: [] };
+  if (replayFlaw) return HOPELESS;
 
   const lastFirst = steps.filter(isAttack).reverse();
   return (

@@ -16,10 +16,10 @@ export interface SearchOptions {
 
 /** A round's work. Each length joins in once the one below it has enough problems to lengthen. */
 const ROUND = [
-  { length: 7, firstRound: 32, batches: 3, attempts: 450 },
-  { length: 5, firstRound: 26, batches: 4, attempts: 1200 },
-  { length: 3, firstRound: 20, batches: 5, attempts: 2500 },
-  { length: 1, firstRound: 1, batches: 2, attempts: 2500 },
+  { length: 7, firstRound: 32, batches: 2, attempts: 600 },
+  { length: 5, firstRound: 26, batches: 7, attempts: 1600 },
+  { length: 3, firstRound: 20, batches: 4, attempts: 2000 },
+  { length: 1, firstRound: 1, batches: 1, attempts: 2500 },
 ];
 const PARENTS_PER_BATCH = 100;
 

@@ -22,9 +22,16 @@ function placeFor({ ending }: Candidate, order: Candidate[], earliest: number): 
   return order.length;
 }
 
+/** Ties go by the position, so that arranging a collection again changes nothing. */
+function easiestFirst(a: Candidate, b: Candidate): number {
+  return (
+    a.length - b.length || a.difficulty - b.difficulty || (a.study.sfen < b.study.sfen ? -1 : 1)
+  );
+}
+
 /** The opening as it is, then the rest from short and easy to long and hard, with likes apart. */
 export function arrange(opening: Candidate[], rest: Candidate[]): Candidate[] {
-  const waiting = rest.toSorted((a, b) => a.length - b.length || a.difficulty - b.difficulty);
+  const waiting = rest.toSorted(easiestFirst);
   const order = [...opening];
   while (waiting.length > 0) {
     const [easiest] = waiting;

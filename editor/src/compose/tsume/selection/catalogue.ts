@@ -48,7 +48,7 @@ function volume(length: number, number: number, leaning: number): Brief {
   };
 }
 
-const THEMED_COUNTS = { 3: 45, 5: 50, 7: 5 };
+const THEMED_COUNTS = { 3: 45, 5: 55 };
 
 export const CATALOGUE: Brief[] = [
   {

@@ -12,8 +12,8 @@ export interface Claim {
 }
 
 const SAME_ENDING_LIMIT = 3;
-/** There are only so many ways to mate in one move. */
-const SAME_ONE_MOVE_MATE_LIMIT = 12;
+/** By length, and otherwise 1: there are only so many short lines. */
+const SAME_LINE_LIMIT: Record<number, number | undefined> = { 1: 12, 3: 2 };
 
 /** The diagram whole, and without each piece in turn: two that share a key differ by one piece. */
 function onePieceApartKeys(start: Position): string[] {
@@ -37,11 +37,12 @@ export function claimsOf({ start, steps, attacks }: Study): Claim[] {
   });
   const { length } = steps;
   const diagram = onePieceApartKeys(start).map((key) => claim(`diagram ${length}`, key));
+  const line = claim('line', lineKey(steps), SAME_LINE_LIMIT[length]);
   if (length === 1) {
     return [
       ...diagram,
       claim('position', shapeKey(start)),
-      claim('line', lineKey(steps), SAME_ONE_MOVE_MATE_LIMIT),
+      line,
       claim('line in setting', lineKey(steps) + settingKey(start)),
     ];
   }
@@ -49,7 +50,7 @@ export function claimsOf({ start, steps, attacks }: Study): Claim[] {
     ...diagram,
     // No problem is the tail of another.
     ...attacks.slice(0, -1).map(({ before }) => claim('position', shapeKey(before))),
-    claim('line', lineKey(steps)),
+    line,
     claim('recast', recastKey(steps)),
     claim('ending by squares', endingKey(steps), SAME_ENDING_LIMIT),
     claim(`ending by pieces ${length}`, lineKey(steps.slice(-3)), SAME_ENDING_LIMIT),

@@ -1,3 +1,4 @@
+import { LIMITS } from '@atamakin/models';
 import { isGood } from '../analysis/quality';
 import { bestBy } from '../best-by';
 import { Tally } from '../tally';
@@ -14,30 +15,47 @@ export interface Selection {
 interface Section {
   brief: Brief;
   vacancies: number;
-  eligible: Candidate[];
+  /** The problems that suit the section, each with its worth there in points of charm. */
+  offers: { candidate: Candidate; worth: number }[];
   chosen: Candidate[];
   traits: Tally;
 }
 
-/** Both in points of charm: for a point of difficulty, and for a trait being seen twice as often. */
-const LEANING_WEIGHT = 0.25;
+/** In points of charm: for a point of difficulty, a theme in every check, a trait twice as common. */
+const LEANING_WEIGHT = 0.2;
+const THEME_WEIGHT = 6;
 const REPETITION_WEIGHT = 0.6;
+
+/** Below this a diagram is crowded or unnatural. A mate in 1 has no sacrifice to earn charm with. */
+const LEAST_CHARM = -1;
+const LEAST_ONE_MOVE_CHARM = -2.5;
+
+function isWorthPublishing({ study, length, charm }: Candidate): boolean {
+  return isGood(study.steps) && charm >= (length === 1 ? LEAST_ONE_MOVE_CHARM : LEAST_CHARM);
+}
+
+function offersTo({ theme, leaning = 0 }: Brief, candidates: Candidate[]): Section['offers'] {
+  return candidates.flatMap((candidate) => {
+    const { study, charm, difficulty } = candidate;
+    const fit = theme ? theme(study) : 1;
+    const worth = charm + fit * THEME_WEIGHT + leaning * difficulty * LEANING_WEIGHT;
+    return fit > 0 ? { candidate, worth } : [];
+  });
+}
 
 function sectionsOf({ brief, problems }: Selection, candidates: Candidate[]): Section[] {
   return Object.entries(brief.counts).map(([moves, count]) => {
     const hasLength = ({ length }: Candidate): boolean => length === Number(moves);
-    return {
-      brief,
-      vacancies: count - problems.filter(hasLength).length,
-      eligible: candidates.filter(hasLength).filter(({ study }) => brief.theme?.(study) ?? true),
-      chosen: [],
-      traits: new Tally(),
-    };
+    const published = problems.filter(hasLength);
+    const traits = new Tally();
+    for (const problem of published) traits.add(problem.traits);
+    const offers = offersTo(brief, candidates.filter(hasLength));
+    return { brief, vacancies: count - published.length, offers, chosen: [], traits };
   });
 }
 
 /**
- * Sections pick in turn, so that none is left with the dregs. Themed ones fill up first, since few
+ * Sections pick in turn, so that none is left with the dregs. Themed ones pick faster, since fewer
  * problems suit them.
  */
 function turnsOf(sections: Section[]): Section[] {
@@ -45,48 +63,45 @@ function turnsOf(sections: Section[]): Section[] {
     .flatMap((section) =>
       Array.from({ length: section.vacancies }, (_, index) => ({
         section,
-        time: index / section.vacancies - (section.brief.theme ? 1 : 0),
+        time: index / section.vacancies / (section.brief.theme ? 8 : 1),
       })),
     )
     .sort((first, second) => first.time - second.time)
     .map(({ section }) => section);
 }
 
-function appealOf({ charm, difficulty, traits }: Candidate, section: Section): number {
-  const repetition = traits.reduce(
-    (total, trait) => total + Math.log2(1 + section.traits.of(trait)),
-    0,
-  );
-  const { leaning = 0 } = section.brief;
-  return charm + leaning * difficulty * LEANING_WEIGHT - repetition * REPETITION_WEIGHT;
+function repetitionIn(section: Section, { traits }: Candidate): number {
+  return traits.reduce((total, trait) => total + Math.log2(1 + section.traits.of(trait)), 0);
 }
 
 /**
- * Fills each collection, after the problems that it opens with, from the good candidates. It stays
- * short rather than take a near-copy of any problem in any of the collections.
+ * Fills the vacancies of the published collections from the good candidates. A collection stays
+ * short rather than take a near-copy of any problem, and its free problems keep their places.
  */
-export function select(openings: Selection[], candidates: Candidate[]): Selection[] {
+export function select(published: Selection[], candidates: Candidate[]): Selection[] {
   const claimed = new Tally();
   const claim = ({ claims }: Candidate): void => claimed.add(claims.map(({ key }) => key));
   const isFresh = ({ claims }: Candidate): boolean =>
     claims.every(({ key, limit }) => claimed.of(key) < limit);
-  openings.flatMap(({ problems }) => problems).forEach(claim);
+  published.flatMap(({ problems }) => problems).forEach(claim);
 
-  const good = candidates.filter(({ study }) => isGood(study.steps));
-  const sections = openings.flatMap((opening) => sectionsOf(opening, good));
-  for (const section of turnsOf(sections)) {
-    section.eligible = section.eligible.filter(isFresh);
-    const best = bestBy(section.eligible, (candidate) => appealOf(candidate, section));
+  const good = candidates.filter(isWorthPublishing);
+  const sections = published.map((selection) => sectionsOf(selection, good));
+  for (const section of turnsOf(sections.flat())) {
+    section.offers = section.offers.filter(({ candidate }) => isFresh(candidate));
+    const best = bestBy(
+      section.offers,
+      ({ candidate, worth }) => worth - repetitionIn(section, candidate) * REPETITION_WEIGHT,
+    )?.candidate;
     if (!best) continue;
     claim(best);
     section.chosen.push(best);
     section.traits.add(best.traits);
   }
 
-  return openings.map(({ brief, problems }) => {
-    const chosen = sections
-      .filter((section) => section.brief === brief)
-      .flatMap((section) => section.chosen);
-    return { brief, problems: arrange(problems, chosen) };
+  return published.map(({ brief, problems }, index) => {
+    const free = problems.slice(0, LIMITS.freeProblems);
+    const added = sections[index].flatMap(({ chosen }) => chosen);
+    return { brief, problems: arrange(free, [...problems.slice(free.length), ...added]) };
   });
 }

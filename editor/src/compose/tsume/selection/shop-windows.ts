@@ -1,1 +1,0 @@
-export const SHOP_WINDOWS: Record<string, [sfen: string, solution: string][]> = {};
