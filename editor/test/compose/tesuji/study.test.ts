@@ -61,10 +61,10 @@ describe('the solution', () => {
     expect(solution.map(toUsi)).toEqual(['B*6d']);
   });
 
-  test('stops before a reply that is far from the best defence', async () => {
+  test('takes the piece on offer even when declining is better', async () => {
     const { solution } = await studyOf(BREAK_IN, { ...BREAK_IN_SCORES, '3b4b': 400 });
 
-    expect(solution.map(toUsi)).toEqual(['2d2c+']);
+    expect(solution.map(toUsi)).toEqual(['2d2c+', '3b2c', '2h2c+']);
   });
 
   test('stops before a silver’s move that is as good without promotion', async () => {

@@ -41,7 +41,7 @@ export const HUNTS: Record<TesujiMotif, Hunt> = {
     outOfPawns: 1,
     tries: 3000,
   }),
-  numbersAttack: huntWith('pawn', 3, {
+  numbersAttack: huntWith('pawn', 1, {
     movers: ['pawn', 'lance', 'knight', 'silver', 'bishop', 'rook'],
     trades: ['pawn', 'lance', 'knight', 'silver'],
     tries: 200,

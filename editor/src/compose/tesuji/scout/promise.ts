@@ -1,5 +1,5 @@
-import { legalMoves, withTurn } from '@atamakin/shogi';
-import { guardsOf, squareAhead } from '../board';
+import { legalMoves, rankOf, withTurn } from '@atamakin/shogi';
+import { guardsOf, LAST_RANK_OF_ENEMY_CAMP, squareAhead } from '../board';
 import { gainOn, hangingCount } from '../material';
 import { isDirectReply } from '../study/links';
 import { detectShape, detectTechnique } from '../techniques/detect';
@@ -24,6 +24,13 @@ function seemsToWin(play: Play, technique: Technique): boolean {
     return guardsOf(play.after, squareAhead(play.move.to)).length > 0;
   // A guarded pawn merely chases the piece, where a striking pawn is given up.
   if (technique.motif === 'strikingPawn' && gainOn(play.after, play.move.to) === 0) return false;
+  // Games are full of plain trades in front of the camp, and one is much like the next.
+  if (
+    technique.family === 'numbers' &&
+    rankOf(technique.square) > LAST_RANK_OF_ENEMY_CAMP &&
+    technique.square === play.move.to
+  )
+    return false;
   const replies = legalMoves(play.after).filter((reply) => isDirectReply(play, technique, reply));
   const ways = technique.family === 'offer' ? [winsAtOnce, winsByDoubleAttack] : [winsAtOnce];
   return replies.length > 0 && winsAgainst(play, replies, leastGain, ways);

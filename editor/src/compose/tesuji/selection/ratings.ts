@@ -36,9 +36,11 @@ export function appealOf(study: Study): number {
   const { key, technique, verdict, story, solution, balance, refusal, temptation } = study;
   const isForkTaken =
     technique.family === 'doubleAttack' && story.steps[0].reply.to === key.move.to;
+  const addsAttacker = technique.family === 'numbers' && technique.square !== key.move.to;
   const leadWithoutAnswer = verdict.score - verdict.margin;
   return (
     (solution.length === movesOf(story).length ? 2 : 0) +
+    (addsAttacker ? 1.5 : 0) +
     Math.min(verdict.margin, 800) / 400 +
     Math.min(profitOf(balance), 6) / 4 +
     (temptation && temptation.fault !== 'tooSlow' ? 0.5 : 0) -

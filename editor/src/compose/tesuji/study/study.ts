@@ -85,12 +85,16 @@ async function isFairReply(referees: Referees, { play, technique }: Step): Promi
   return best !== undefined && direct !== undefined && best.score - direct.score <= REPLY_TOLERANCE;
 }
 
-/** Cuts the story before a weak reply, or before a solver's move that is not clearly the best. */
-export async function solutionOf(referees: Referees, story: Story): Promise<Move[]> {
+/**
+ * Cuts the story before a solver's move that is not clearly the best, or before a weak reply. Taking
+ * the piece on offer is played even when weak, since that is the line which shows the technique.
+ */
+async function solutionOf(referees: Referees, story: Story): Promise<Move[]> {
   let length = 1;
   for (const [index, step] of story.steps.slice(0, 2).entries()) {
     const next = story.steps.at(index + 1)?.play ?? story.finish;
-    if (!(await isFairReply(referees, step))) break;
+    const takes = step.reply.to === step.play.move.to;
+    if (!takes && !(await isFairReply(referees, step))) break;
     if (!(await judge(referees, next.position, next.move, laterMoveStandard(next)))) break;
     length += 2;
   }

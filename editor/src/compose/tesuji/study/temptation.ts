@@ -23,6 +23,7 @@ const FAULTS = [
   'allowsCapture',
   'winsLess',
   'tooSlow',
+  'leadsNowhere',
 ] as const;
 export type Fault = (typeof FAULTS)[number];
 
@@ -87,7 +88,7 @@ function faultOf(answer: Answer, { position, move, after }: Play, reply: Move): 
   if (reply.to === move.to) {
     if (valueOn(position, move.to) === VALUES[movedRole(position, move)] && gain <= 0)
       return 'onlyTrades';
-    if (gain < 0) return 'losesPiece';
+    return gain < 0 ? 'losesPiece' : 'leadsNowhere';
   }
   const targets = answer.technique.family === 'doubleAttack' ? answer.technique.targets : [];
   const flees =

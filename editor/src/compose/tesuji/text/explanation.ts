@@ -17,7 +17,7 @@ import { factsOf, ideaOf } from './idea';
 import { gainClause, mainLineOf } from './main-line';
 import { anyOf, playName, replyName, roleList } from './names';
 import { IDEAS } from './phrases/ideas';
-import { BALANCES, DANGLING_PAWNS, NO_PAWN, SIDELINES } from './phrases/lines';
+import { BACKINGS, BALANCES, NO_PAWN, SIDELINES } from './phrases/lines';
 import { FAULTS, TEMPTATIONS } from './phrases/temptations';
 
 /** Undefined when the study has nothing to say on the point. */
@@ -47,9 +47,14 @@ function backing(say: Say, study: Study): Sentence {
   if (study.technique.family !== 'danglingPawn') return undefined;
   const { after, move } = study.key;
   const ahead = squareAhead(move.to);
-  if (guardsOf(after, ahead).length === 0) return say(DANGLING_PAWNS.unguarded, factsOf(study));
+  const guard = guardsOf(after, ahead).at(0);
+  if (!guard) return undefined;
   const [backer] = attackersOf(withPiece(after, move.to, undefined), ahead, 'sente');
-  return say(DANGLING_PAWNS.backed, { ...factsOf(study), backer: pieceName(after, backer) });
+  return say(BACKINGS, {
+    ...factsOf(study),
+    backer: pieceName(after, backer),
+    guard: pieceName(after, guard.square),
+  });
 }
 
 function missingPawn(say: Say, { key, technique }: Study): Sentence {

@@ -82,28 +82,21 @@ export const EXCHANGES = {
   ],
 } satisfies Record<string, Phrases>;
 
-export const DANGLING_PAWNS = {
-  backed: [
-    [
-      'the {backer} backs it up, so the opponent cannot take the tokin without loss.',
-      '{backer}が利いているので、できたと金を取ると相手が損をします。',
-    ],
-    [
-      'with the {backer} behind it, you outnumber the defenders of {ahead}.',
-      '{backer}の応援があるので、{ahead}の利きの数で勝っています。',
-    ],
+/** Why a dangling pawn can promote on a guarded square. */
+export const BACKINGS: Phrases = [
+  [
+    'the {backer} backs it up, so the opponent cannot take the tokin without loss.',
+    '{backer}が利いているので、できたと金を取ると相手が損をします。',
   ],
-  unguarded: [
-    [
-      'nothing guards {ahead}, and a tokin works like a gold at the price of a pawn.',
-      '{ahead}には相手の駒が利いていません。と金は金と同じ働きで、取られても歩1枚です。',
-    ],
-    [
-      'the opponent has no piece that covers {ahead}.',
-      '相手には{ahead}を守っている駒がありません。',
-    ],
+  [
+    'with the help of the {backer}, you outnumber the defenders of {ahead}.',
+    '{backer}の応援があるので、{ahead}の利きの数で勝っています。',
   ],
-} satisfies Record<string, Phrases>;
+  [
+    'the {guard} guards that square, but is outnumbered once the {backer} is counted.',
+    '{guard}が守っていますが、{backer}も合わせれば攻め駒のほうが多くなります。',
+  ],
+];
 
 /** Why the cheapest defence, a pawn dropped on the file, is not to be had. */
 export const NO_PAWN = {
@@ -111,6 +104,14 @@ export const NO_PAWN = {
     [
       'the opponent has no pawn in hand to defend with.',
       '相手は歩切れで、歩で受けることができません。',
+    ],
+    [
+      'it helps that the opponent has no pawn in hand.',
+      '相手の持ち駒に歩がないのがポイントで、安い受けがありません。',
+    ],
+    [
+      'with no pawn in hand, the opponent cannot block the file cheaply.',
+      '歩切れの相手は、この筋を歩で止められません。',
     ],
   ],
   doubled: [

@@ -49,6 +49,9 @@ export const FAULTS: Record<Fault, Phrases> = {
     ['the opponent strikes first with {reply}', '{reply}と先に駒を取られてしまいます'],
   ],
   winsLess: [['it wins only a {prize}', '取れるのは{prize}だけです']],
+  leadsNowhere: [
+    ['after {reply} it comes to little', '{reply}と応じられて、大きな戦果はありません'],
+  ],
   tooSlow: [
     ['it gives the opponent time for {reply}', '相手に{reply}と指す余裕を与えます'],
     ['after {reply} you have less to show for it', '{reply}とされて、正解ほどの戦果は上がりません'],
