@@ -1,4 +1,4 @@
-import { handOf, isCheck, placedPieces, rankOf, type Position } from '@atamakin/shogi';
+import { handOf, placedPieces, rankOf, type Position } from '@atamakin/shogi';
 import { profitOf } from '../study/balance';
 import { movesOf } from '../study/story';
 import type { Study } from '../study/study';
@@ -26,8 +26,7 @@ export function difficultyOf({ key, technique, story, surprise }: Study): number
     MOTIF_DIFFICULTY[technique.motif] +
     Math.max(story.steps.length, 1) +
     Math.log2(surprise + 1) * 0.6 +
-    choices * 0.7 -
-    (isCheck(key.after) ? 0.5 : 0)
+    choices * 0.7
   );
 }
 
