@@ -9,6 +9,7 @@ import { Phone } from './phone';
 /** The real server on in-memory repositories, a clock that all share, and phones that use them. */
 class World {
   app;
+  repositories = createMemoryRepositories(CONTENT);
   private user = randomUUID();
   private time = Date.parse(`${TODAY}T09:00:00.000Z`);
   private phones: Phone[] = [];
@@ -40,8 +41,16 @@ class World {
     return phone.signIn(this.user);
   }
 
+  /** The server forgets the users too, or it would slow down over thousands of schedules. */
   async reset() {
-    for (const phone of this.phones.splice(0)) await phone.switchOff();
+    const { accounts } = this.repositories;
+    const now = this.clock().toISOString();
+    for (const phone of this.phones.splice(0)) {
+      await phone.switchOff();
+      const user = await accounts.findUser(phone.data?.userId);
+      if (user) await accounts.requestDeletion(user.id, now);
+    }
+    await accounts.purge(now);
     this.user = randomUUID();
     this.time = Date.parse(`${TODAY}T09:00:00.000Z`);
   }
@@ -50,8 +59,7 @@ class World {
 export function setUpWorld() {
   const world = new World();
   beforeAll(async () => {
-    const repositories = createMemoryRepositories(CONTENT);
-    world.app = await buildApp(createDevServices(repositories, { clock: world.clock }));
+    world.app = await buildApp(createDevServices(world.repositories, { clock: world.clock }));
     await world.app.ready();
   });
   beforeEach(() => void vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }));
