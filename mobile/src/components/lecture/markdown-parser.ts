@@ -57,10 +57,10 @@ export const markdownParser = new MarkdownIt();
 
 /** CommonMark wants a space beyond punctuation, which `**「王手」**です` does not have. */
 class JapaneseInlineState extends markdownParser.inline.State {
-  scanDelims(start: number, canSplitWord: boolean): DelimiterRun {
+  scanDelims(this: InlineState, start: number, canSplitWord: boolean): DelimiterRun {
     const run: DelimiterRun = super.scanDelims(start, canSplitWord);
-    const before: string = this.src.charAt(start - 1);
-    const after: string = this.src.charAt(start + run.length);
+    const before = this.src.charAt(start - 1);
+    const after = this.src.charAt(start + run.length);
     if (!canSplitWord || !JAPANESE.test(before + after)) return run;
     return { ...run, can_open: /\S/.test(after), can_close: /\S/.test(before) };
   }
