@@ -10,7 +10,7 @@ import { CATALOGUE, type Brief } from './selection/catalogue';
 import { select, type Selection } from './selection/select';
 import { writeProblem } from './text/problem';
 
-/** Enough to fill the whole catalogue from nothing. */
+/** Filling the whole catalogue takes about 190. */
 const ROUNDS = 250;
 
 function readPublished(brief: Brief): Selection {

@@ -93,8 +93,9 @@ export function charmOf(study: Study, motifs: Motif[]): number {
   return points.reduce((total, point) => total + point);
 }
 
-function sacrificeCharm({ role, offer }: Sacrifice): number {
-  if (isCapture(offer)) return 0.5;
+function sacrificeCharm({ role, offer, captor, effects, freedMove }: Sacrifice): number {
+  const hasClearPurpose = captor === 'king' || effects.length > 0 || freedMove !== undefined;
+  if (isCapture(offer) || !hasClearPurpose) return 0;
   return 1.5 + (isMajor(role) ? 0.7 : 0) + (offer.move.kind === 'board' ? 0.5 : 0);
 }
 

@@ -1,5 +1,5 @@
 import type { LocalizedText } from '@atamakin/models';
-import { attackersOf } from '@atamakin/shogi';
+import { attackersOf, pieceAt } from '@atamakin/shogi';
 import { canBeTaken } from '../analysis/alternatives';
 import {
   declinesPromotion,
@@ -42,7 +42,9 @@ function sacrificeIdea(sacrifice: Sacrifice, study: Study): Idea {
 
 function oneMoveIdea({ start, mate }: Study): Idea {
   const covered = flightsByCoverer(mate).get(mate.move.to) ?? [];
-  const open = covered.filter((square) => attackersOf(start, square, ATTACKER).length === 0);
+  const open = covered.filter(
+    (square) => !pieceAt(start, square) && attackersOf(start, square, ATTACKER).length === 0,
+  );
   if (open.length > 0) return ['flights', { flights: squareNames(...open) }];
   const supporter = supporterOf(mate);
   return supporter === undefined

@@ -59,8 +59,10 @@ export function describeNet({ mate }: Study, say: Say): LocalizedText[] {
   if (!flights) return [];
   const facts = {
     flights: squareNames(...flights),
-    landed: roleName(roleAt(after, move.to)),
+    coverer: roleName(roleAt(after, coverer)),
     helper: pieceName(after, coverer),
   };
-  return [say(coverer === move.to ? NETS.byMater : NETS.byHelper, facts)];
+  if (coverer === move.to) return [say(NETS.byMater, facts)];
+  const wasJustNamed = coverer === supporterOf(mate) && !pinAfter(mate) && !isDoubleCheck(mate);
+  return [say(wasJustNamed ? NETS.bySupporter : NETS.byHelper, facts)];
 }

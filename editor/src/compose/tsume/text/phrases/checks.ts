@@ -207,8 +207,8 @@ export const OTHER_CHECKS = {
   ],
   blocked: [
     [
-      '{then}{move} checks from a distance, and the defender blocks with {reply}.',
-      '{then}{move}と離れた位置から王手をかけると、{reply}の合駒で受けてきます。',
+      '{then}{move} checks from a distance, and the defender has nothing better than a block such as {reply}.',
+      '{then}{move}と離れた位置から王手をかけると、{reply}などの合駒で受けるくらいです。',
     ],
   ],
   declined: [

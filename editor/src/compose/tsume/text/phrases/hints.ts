@@ -70,7 +70,7 @@ export const HINTS = {
       '{guard}の利きがそれたら、どんな王手が決まるでしょう。',
     ],
     [
-      'Your {laterPiece} needs a square that the {captor} is guarding.',
+      'Your {laterPiece} needs a square that the defending {captor} is guarding.',
       '{laterPiece}を使いたいマスを、相手の{captor}が守っています。',
     ],
     ['Give the {guard} something to take.', '{guard}に、あえて駒を取らせてみましょう。'],
@@ -81,7 +81,7 @@ export const HINTS = {
       '{laterPiece}を使いたいマスに、守り駒がいます。',
     ],
     [
-      'If the {captor} moved, it would leave a useful hole.',
+      'If the defending {captor} moved, it would leave a useful hole.',
       '相手の{captor}が動けば、そのあとに隙ができます。',
     ],
   ],
@@ -180,7 +180,7 @@ export const HINTS = {
       'まず玉を{king}から動かし、それから捨て駒を探しましょう。',
     ],
     [
-      'Prepare the ground, give up a {offered}, and finish with a {lastPiece} move.',
+      'Prepare the ground, give up a {offered}, and let a {lastPiece} finish.',
       '下準備をしてから{offered}を捨て、最後は{lastPiece}で決めます。',
     ],
   ],

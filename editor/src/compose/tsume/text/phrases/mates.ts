@@ -109,10 +109,16 @@ export const GOLD_PATTERNS: Partial<Record<Motif, LocalizedText>> = {
 export const NETS = {
   byMater: [
     [
-      'from there the {landed} also covers {flights}.',
-      'この{landed}は{flights}の逃げ道も押さえています。',
+      'from there the {coverer} also covers {flights}.',
+      '王手をかけた{coverer}は、{flights}の逃げ道も押さえています。',
     ],
-    ['the same {landed} denies the king {flights}.', '{flights}にもこの{landed}が利いています。'],
+    [
+      'the mating {coverer} also denies the king {flights}.',
+      '{flights}にも、王手をかけた{coverer}が利いています。',
+    ],
+  ],
+  bySupporter: [
+    ['that {coverer} covers {flights} as well.', '支えの{coverer}は{flights}にも利いています。'],
   ],
   byHelper: [
     ['the {helper} takes away {flights}.', '{flights}へは、{helper}が利いていて逃げられません。'],
