@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { anAttempt } from '../practice/drills/records';
+import { createAccount } from '../support/accounts';
 import { launchApp, launchSignedIn, press, quitApp, setOnline } from '../support/app';
 import { freeThree, makeCollection, mateIn1, sampleLibrary } from '../support/sample-library';
 import { serveLibrary } from '../support/server';
-import { accountWith, dropPiece } from './drill-support';
+import { dropPiece } from './drill-support';
 
 const pins = makeCollection(
   'Pins',
@@ -17,7 +18,7 @@ const missed = (problems, fields = {}) =>
 const solved = (problems) => missed(problems, { result: 'correct' });
 
 async function openWith(attempts, path = '/') {
-  await launchSignedIn({ account: await accountWith({ attempts }), path });
+  await launchSignedIn({ account: await createAccount({ attempts }), path });
 }
 
 describe('the review queue', () => {

@@ -1,7 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { LIMITS } from '@atamakin/models';
 import { COUNT_IN_MS } from '@/practice/drills/drill';
-import { createAccount } from '../support/accounts';
 import { press } from '../support/app';
 
 afterEach(() => void jest.useRealTimers());
@@ -29,16 +27,4 @@ export function tapSquare(name) {
 export async function dropPiece(role, square) {
   await press(new RegExp(`^Your ${role} in hand`));
   await tapSquare(square);
-}
-
-/** A new account to which another device has uploaded these records. */
-export async function accountWith({ sessions = [], attempts = [], subscribed = false }) {
-  const account = await createAccount({ subscribed });
-  for (let start = 0; start < sessions.length; start += LIMITS.batchRows) {
-    await account.api.post('/v1/sync', {
-      sessions: sessions.slice(start, start + LIMITS.batchRows),
-    });
-  }
-  await account.api.post('/v1/sync', { attempts });
-  return account;
 }

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 import { aSession, onDay } from '../practice/drills/records';
+import { createAccount } from '../support/accounts';
 import { launchSignedIn, press } from '../support/app';
 import { freeThree, mateIn1 } from '../support/sample-library';
 import { serveLibrary } from '../support/server';
-import { accountWith } from './drill-support';
 
 serveLibrary();
 
@@ -17,7 +17,7 @@ async function openGrades(oldestFirst) {
   const sessions = oldestFirst.map((fields, day) =>
     aSession({ collectionId: freeThree.id, startedAt: onDay(day), ...fields }),
   );
-  const account = await accountWith({ sessions });
+  const account = await createAccount({ sessions });
   await launchSignedIn({ account, path: '/grades' });
   await screen.findAllByText('First mates');
   return account;

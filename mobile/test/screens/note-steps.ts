@@ -1,23 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { noteItemId } from '@atamakin/models';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { Modal } from 'react-native';
 import { createAccount } from '../support/accounts';
 import { launchSignedIn, press } from '../support/app';
 import { makeCollection, mateIn1, sampleLibrary } from '../support/sample-library';
 import { sql } from '../support/server';
-
-// The reorderable list needs these two, which Reanimated's own mock lacks or gives another shape.
-Object.assign(jest.requireMock('react-native-reanimated'), {
-  useComposedEventHandler: () => () => {},
-  useAnimatedRef: () => () => {},
-});
-
-// Given the same routes object, expo-router on Android reopens the last launch's screen.
-Object.defineProperty(jest.requireMock('@/routes'), 'routes', {
-  get: () => requireContext(`${__dirname}/../../src/app`),
-});
 
 const [{ sfen, solution }] = mateIn1.problems;
 export const fiveHundred = makeCollection('Five hundred', Array(500).fill([sfen, solution[0]]));

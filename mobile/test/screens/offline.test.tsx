@@ -11,14 +11,11 @@ import {
   waitUntilGone,
 } from '../support/app';
 import { freeThree, mateIn3 } from '../support/sample-library';
-import { apiUrl, serveLibrary } from '../support/server';
+import { serveLibrary } from '../support/server';
 import { expectItems, expectNotes, item, openNote, uploadNotes } from './note-steps';
 import { expectAttempts } from './problem-steps';
 
 serveLibrary();
-
-// A test that ends with no signal can leave a cut connection for the next one's first request.
-beforeEach(() => waitFor(() => fetch(`${apiUrl()}/health`).then((reply) => reply.text())));
 
 const WAITING = '1 change waiting to upload';
 const NOTED = item(mateIn3.problems[0], 'weak', 'Give up the rook');

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { anAttempt, aSession, onDay } from '../practice/drills/records';
+import { createAccount } from '../support/accounts';
 import { launchSignedIn, press } from '../support/app';
 import { freeThree } from '../support/sample-library';
 import { serveLibrary } from '../support/server';
-import { accountWith } from './drill-support';
 
 serveLibrary();
 
@@ -22,7 +22,7 @@ async function openSummary(results) {
       createdAt: onDay(1 + index),
     }),
   );
-  const account = await accountWith({ sessions: [sessionOn(0, 1), session], attempts });
+  const account = await createAccount({ sessions: [sessionOn(0, 1), session], attempts });
   await launchSignedIn({ account, path: `/session/${session.id}` });
   await screen.findByText('Problem 1');
 }

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream';
+import { waitFor } from '@testing-library/react-native';
 import { Client } from 'pg';
 import { sampleLibrary } from './sample-library';
 
@@ -50,7 +51,11 @@ export function serveLibrary(library = sampleLibrary) {
     await database.connect();
   });
 
-  beforeEach(() => setReachable(true));
+  beforeEach(async () => {
+    setReachable(true);
+    // A test that ends with no signal can leave a cut connection for the next one's first request.
+    await waitFor(() => fetch(`${apiUrl()}/health`).then((reply) => reply.text()));
+  });
 
   afterAll(async () => {
     setReachable(false);

@@ -13,7 +13,12 @@ jest.mock('../../global.css', () => ({}));
 
 jest.mock('@/routes', () => {
   const context = jest.requireActual('expo-router/build/testing-library/require-context-ponyfill');
-  return { routes: context.default(`${__dirname}/../../src/app`) };
+  return {
+    // Given the same object twice, expo-router on Android would reopen the last launch's screen.
+    get routes() {
+      return context.default(`${__dirname}/../../src/app`);
+    },
+  };
 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -25,6 +30,8 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: jest.fn(() => false),
+  useComposedEventHandler: () => () => {},
+  useAnimatedRef: () => () => {},
 }));
 
 jest.mock('@gorhom/bottom-sheet', () => ({

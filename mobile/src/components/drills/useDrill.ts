@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
@@ -9,6 +10,8 @@ import { createDrillStore, type DrillPlan, type DrillState } from '@/stores/dril
 export function useDrill(plan: DrillPlan): DrillState {
   const actions = usePracticeActions();
   const [store] = useState(() => createDrillStore(plan, actions));
+  // A phone that locked itself during a long think would abandon the session.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useFocusEffect(
     useCallback(() => {

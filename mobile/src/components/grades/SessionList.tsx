@@ -1,7 +1,7 @@
 import type { Session } from '@atamakin/models';
 import { FlashList } from '@shopify/flash-list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StrengthsCard } from '@/components/coach/StrengthsCard';
@@ -9,7 +9,7 @@ import { TAB_CONTENT_PADDING } from '@/components/layouts/TabScreen';
 import { Segments } from '@/components/ui/Segments';
 import { StateCard } from '@/components/ui/StateCard';
 import { useCollectionTitle } from '@/hooks/useCollectionTitle';
-import { useUserData } from '@/hooks/useUserData';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import {
   filterSessions,
   NO_FILTER,
@@ -32,17 +32,10 @@ interface Props {
 export function SessionList({ sessions, filter, onFilter }: Props): ReactElement {
   const { t } = useTranslation();
   const titleOf = useCollectionTitle();
-  const { syncNow } = useUserData();
-  const [syncing, setSyncing] = useState(false);
+  const refresh = usePullToRefresh();
   const shown = useMemo(() => filterSessions(sessions, filter), [sessions, filter]);
   const trend = useMemo(() => trendOf(shown), [shown]);
   const bestIds = useMemo(() => personalBestIds(sessions), [sessions]);
-
-  async function sync(): Promise<void> {
-    setSyncing(true);
-    await syncNow();
-    setSyncing(false);
-  }
 
   const header = (
     <View className="gap-3 pb-2">
@@ -84,8 +77,7 @@ export function SessionList({ sessions, filter, onFilter }: Props): ReactElement
           action={{ label: t('grades.clearFilters'), onPress: () => onFilter(NO_FILTER) }}
         />
       }
-      refreshing={syncing}
-      onRefresh={sync}
+      {...refresh}
       // Holding a row in place would scroll the filters away when they change.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={TAB_CONTENT_PADDING}

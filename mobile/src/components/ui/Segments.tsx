@@ -40,6 +40,8 @@ export function Segments<Value>({ choices, value, onChange }: Props<Value>): Rea
           <Text
             variant="label"
             color={choice.value === value ? 'white' : 'muted'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}
             className="text-center"
           >
