@@ -128,6 +128,14 @@ describe('moving on by itself', () => {
     expect(await screen.findByLabelText('Problem 2 of 7')).toBeVisible();
   });
 
+  test('says Correct first', async () => {
+    await openBoard(mateIn1, 1, movingOn);
+
+    await play('G*4a');
+
+    expect(screen.getByText('Correct')).toBeVisible();
+  });
+
   test('stops at a miss', async () => {
     await openBoard(mateIn1, 1, movingOn);
 

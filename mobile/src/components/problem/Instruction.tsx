@@ -14,18 +14,17 @@ interface Props {
   problem: Problem;
   /** Where the problem starts. */
   position: Position;
-  /** The learner has played a right move, and there is more to find. */
-  isOnTrack: boolean;
+  /** Said of the moves so far, in place of the learner's side. */
+  praise?: string;
   hint?: string;
 }
 
-function OnTrack(): ReactElement {
-  const { t } = useTranslation();
+function Praise({ text }: { text: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-1 rounded-full bg-correct-tint px-2 py-1">
       <Check size={14} color={tones.correct.solid} strokeWidth={3} />
       <Text variant="label" color="correct" maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}>
-        {t('problem.onTrack')}
+        {text}
       </Text>
     </View>
   );
@@ -35,7 +34,7 @@ function OnTrack(): ReactElement {
 export function Instruction({
   problem: { instruction, mateLength },
   position,
-  isOnTrack,
+  praise,
   hint,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -77,8 +76,8 @@ export function Instruction({
       >
         {task}
       </Text>
-      {isOnTrack ? (
-        <OnTrack />
+      {praise ? (
+        <Praise text={praise} />
       ) : (
         <Text variant="label" aria-label={overview} maxFontSizeMultiplier={FIXED_SPACE_FONT_SCALE}>
           {t('problem.toMove', { color: COLOR_MARKS[position.turn] + side })}

@@ -1,5 +1,6 @@
 import type { Problem } from '@atamakin/models';
 import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
@@ -43,6 +44,7 @@ export function ProblemRound({
   onOutcome,
   onTryAgain,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const { preferences, change } = usePreferences();
   const sheetTop = useSharedValue(useWindowDimensions().height);
   const needsIntro = !preferences.introSeen && puzzle.kind === 'tsume';
@@ -62,6 +64,11 @@ export function ProblemRound({
     return () => clearTimeout(timer);
   }, [movesOn, goOn]);
 
+  function praise(): string | undefined {
+    if (movesOn) return t('problem.results.correct');
+    return !outcome && round.state.played.length > 0 ? t('problem.onTrack') : undefined;
+  }
+
   return (
     <View className="flex-1 overflow-hidden">
       <Veiled when={outcome !== undefined && !movesOn}>
@@ -69,7 +76,7 @@ export function ProblemRound({
           <Instruction
             problem={problem}
             position={puzzle.start}
-            isOnTrack={!outcome && round.state.played.length > 0}
+            praise={praise()}
             hint={hint.text}
           />
         </View>

@@ -37,8 +37,8 @@ export function ResultDetails({
     <>
       <VerdictRow outcome={outcome} isPractice={isPractice} onTryAgain={onTryAgain} />
       <MoveStepper line={answerLine(state)} shown={shown} onShow={show} />
-      <Explanation editorsText={problem.explanation} state={state} />
       <Techniques motifs={problem.motifs} />
+      <Explanation editorsText={problem.explanation} state={state} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Touchable } from '@/components/ui/Touchable';
 import { useColumns } from '@/hooks/useColumns';
@@ -18,7 +18,12 @@ export function Techniques({ motifs }: { motifs: string[] }): ReactElement | nul
 
   if (known.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 -my-2"
+      contentContainerClassName="min-h-11 items-center gap-2 px-4"
+    >
       {known.map((motif) => {
         const technique = MOTIF_NAMES[motif][language];
         const column = columns?.find((each) => each.motifs.includes(motif));
@@ -29,12 +34,12 @@ export function Techniques({ motifs }: { motifs: string[] }): ReactElement | nul
             role="link"
             aria-label={t('problem.readAbout', { technique })}
             onPress={() => router.navigate(`/lecture/${column.id}`)}
-            className="-my-1 min-h-11 justify-center"
+            className="min-h-11 justify-center"
           >
             <Badge label={technique} tone="info" icon={BookOpen} />
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
