@@ -77,11 +77,7 @@ const DISPROOFS = new Set<FlawKind>([
 ]);
 
 /** Every flaw but needless pieces. It is lazy, so taking only the first skips the deep searches. */
-export function* lineFlaws(
-  start: Position,
-  line: readonly Move[],
-  nodeBudget: number,
-): Generator<Flaw> {
+function* lineFlaws(start: Position, line: readonly Move[], nodeBudget: number): Generator<Flaw> {
   const illegal = legalityFlaw(start, line);
   for (const found of illegal ? [illegal] : legalLineFlaws(start, line, nodeBudget)) {
     yield found;

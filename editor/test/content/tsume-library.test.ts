@@ -7,7 +7,7 @@ import { endingKey } from '../../src/compose/tsume/analysis/likeness';
 import { isGood } from '../../src/compose/tsume/analysis/quality';
 import { studyOf, type Study } from '../../src/compose/tsume/analysis/study';
 import { CATALOGUE } from '../../src/compose/tsume/selection/catalogue';
-import { Tally } from '../../src/compose/tsume/tally';
+import { addTo, countOf } from '../../src/compose/tsume/tally';
 import { readCollectionFile } from '../../src/library/collection-file';
 import { collectionIdOf, problemIdOf } from '../../src/library/ids';
 import { collectionPath } from '../../src/library/paths';
@@ -76,10 +76,10 @@ describe('the tsume library', () => {
 
   test('ends at most three longer problems of one length alike', () => {
     const longer = library.filter(({ steps }) => steps.length > 1);
-    const endings = new Tally();
-    longer.forEach(({ steps }) => endings.add([endingKey(steps)]));
+    const endings = new Map();
+    longer.forEach(({ steps }) => addTo(endings, [endingKey(steps)]));
 
-    expect(sfensOf(longer.filter(({ steps }) => endings.of(endingKey(steps)) > 3))).toEqual([]);
+    expect(sfensOf(longer.filter(({ steps }) => countOf(endings, endingKey(steps)) > 3))).toEqual([]);
   });
 
   test('has a free collection of exactly three problems', () => {

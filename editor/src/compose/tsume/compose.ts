@@ -33,7 +33,7 @@ function publish(selection: Selection): void {
   );
 }
 
-/** Learners' records point at the published problems, so those stay and only vacancies are filled. */
+/** Learners' records point at published problems, so those stay and only vacancies are filled. */
 export async function composeTsume({ seed, workers, workDir }: ComposeOptions): Promise<void> {
   const published = CATALOGUE.map(readPublished);
   const isFull = published.every((selection) => vacanciesOf(selection) <= 0);

@@ -1,12 +1,11 @@
-/** How many times each key has been seen. */
-export class Tally {
-  private readonly counts = new Map<string, number>();
+/** How many times each key has been seen. A plain map, so that it can be sent to a worker. */
+export type Tally = Map<string, number>;
 
-  add(keys: Iterable<string>): void {
-    for (const key of new Set(keys)) this.counts.set(key, this.of(key) + 1);
-  }
+export function countOf(tally: Tally, key: string): number {
+  return tally.get(key) ?? 0;
+}
 
-  of(key: string): number {
-    return this.counts.get(key) ?? 0;
-  }
+/** A key that is given twice counts once. */
+export function addTo(tally: Tally, keys: string[]): void {
+  for (const key of new Set(keys)) tally.set(key, countOf(tally, key) + 1);
 }

@@ -18,7 +18,7 @@ import {
 import type { Step } from '../../../soundness/steps';
 import { ATTACKER, checkersOf, DEFENDER, distance, isRanging, kingOf, originOf } from '../board';
 
-export interface Pin {
+interface Pin {
   pinned: Square;
   pinner: Square;
 }

@@ -72,10 +72,7 @@ export function recastKey(steps: Step[]): string {
   return `${routeKey(steps)} ${settingKey(steps[0].before)}`;
 }
 
-/** How many problems have been found under each key. */
-export type Census = Map<string, number>;
-
-export function countIn(census: Census, steps: Step[]): void {
-  const keys = [endingKey(steps), lineKey(steps), recastKey(steps), settingKey(steps[0].before)];
-  for (const key of keys) census.set(key, (census.get(key) ?? 0) + 1);
+/** The keys under which the search counts what it has found. */
+export function censusKeys(steps: Step[]): string[] {
+  return [endingKey(steps), lineKey(steps), recastKey(steps), settingKey(steps[0].before)];
 }

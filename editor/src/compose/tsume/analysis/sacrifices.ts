@@ -20,7 +20,7 @@ import { isAttack, type Step } from '../../../soundness/steps';
 import { withoutPiece } from '../../../soundness/tsume-flaws';
 import { DEFENDER, kingOf, originOf } from '../board';
 
-export type EffectKind =
+type EffectKind =
   /** The captor now stands where the king would have run. */
   | 'blocksEscape'
   /** The captor no longer guards the square of a later check. */
@@ -36,7 +36,7 @@ export type EffectKind =
   /** A later pawn drop would otherwise have been an illegal mate. */
   | 'allowsPawnDrop';
 
-export interface Effect {
+interface Effect {
   kind: EffectKind;
   /** The later check that would fail without the sacrifice. */
   check: Step;
@@ -50,7 +50,7 @@ export interface Sacrifice {
   captor: Role;
   /** Empty when the king captures. */
   effects: Effect[];
-  /** If the offered piece was only in the way: the later check that would work at once without it. */
+  /** If the offered piece was only in the way: the later check that works at once without it. */
   freedMove?: { before: Position; move: Move };
 }
 

@@ -2,16 +2,10 @@
 import { findMate, parseSfen, parseUsi, toSfen, toUsi } from '@atamakin/shogi';
 import { legalityFlaw, tsumeFlaws, type Tsume } from '../../../soundness';
 import { stepsOf } from '../../../soundness/steps';
-import {
-  countIn,
-  endingKey,
-  lineKey,
-  recastKey,
-  settingKey,
-  type Census,
-} from '../analysis/likeness';
+import { censusKeys, endingKey, lineKey, recastKey, settingKey } from '../analysis/likeness';
 import { isGood, isGoodLine } from '../analysis/quality';
 import { randomFrom, type Random } from '../random';
+import { addTo, countOf, type Tally } from '../tally';
 import { mutated, scattered } from './edits';
 import { draftOf, refine, type Draft } from './refine';
 import { retract } from './retract';
@@ -27,10 +21,11 @@ export interface Batch {
   /** Problems of this length to vary, and problems two moves shorter to lengthen. */
   peers: Tsume[];
   shorter: Tsume[];
-  census: Census;
+  /** The good problems of this length found so far. */
+  census: Tally;
 }
 
-/** Plain problems are sometimes kept, as first lessons and as the endings of longer ones. */
+/** Plain problems are sometimes kept, since a sacrifice put before one can make it good. */
 const PLAIN_LINE_CHANCE = 0.05;
 const PLAIN_PROBLEM_CHANCE = 0.1;
 /** By length. Random diagrams start new families, but hardly ever hold a sound longer mate. */
@@ -55,7 +50,7 @@ function lengthened({ sfen, solution }: Tsume, random: Random): Draft | undefine
   return needsBothMoves ? { start, line: [...moves, ...solution.map(parseUsi)] } : undefined;
 }
 
-/** An edit that leaves the solution as it was would mostly be pruned away again, so it is dropped. */
+/** An edit that leaves the solution as it was would only be pruned away, so it is dropped. */
 function varied({ sfen, solution }: Tsume, random: Random): Draft | undefined {
   const sketch = mutated(sketchOf(parseSfen(sfen)), random.pick([1, 2, 2, 3, 3]), random);
   const draft = draftFrom(sketch, solution.length);
@@ -71,11 +66,11 @@ function nextDraft({ length, peers, shorter }: Batch, random: Random): Draft | u
 }
 
 /** Refining is the costly part, so it is spent mostly on good lines that are still rare. */
-function isWorthRefining({ start, line }: Draft, census: Census, random: Random): boolean {
+function isWorthRefining({ start, line }: Draft, census: Tally, random: Random): boolean {
   if (legalityFlaw(start, line)) return false;
   const steps = stepsOf(start, line);
   if (!isGoodLine(steps) && !random.chance(PLAIN_LINE_CHANCE)) return false;
-  const crowding = (key: string, enough: number): number => ((census.get(key) ?? 0) / enough) ** 4;
+  const crowding = (key: string, enough: number): number => (countOf(census, key) / enough) ** 4;
   const sameLine = crowding(lineKey(steps), ENOUGH_OF_A_LINE[line.length] ?? 0.2);
   const similarLine =
     line.length === 1 ? 0 : crowding(recastKey(steps), 0.2) + crowding(endingKey(steps), 3);
@@ -96,7 +91,7 @@ export function breed(batch: Batch): Tsume[] {
     const tsume = { sfen: toSfen(refined.start), solution: refined.line.map(toUsi) };
     if (tsumeFlaws(tsume, PROVING_NODES).length > 0) continue;
     found.push(tsume);
-    if (isGood(steps)) countIn(census, steps);
+    if (isGood(steps)) addTo(census, censusKeys(steps));
   }
   return found;
 }

@@ -6,93 +6,26 @@ import {
   MOVEMENTS,
   rankOf,
   squareAt,
-  type Color,
-  type HandRole,
   type PlacedPiece,
   type Role,
   type Square,
 } from '@atamakin/shogi';
-import { HOME_DEFENDERS, looksOdd } from '../analysis/naturalness';
-import { ATTACKER, DEFENDER, distance, isRanging } from '../board';
+import { HOME_DEFENDERS } from '../analysis/naturalness';
+import { ATTACKER, DEFENDER, distance } from '../board';
 import type { Random } from '../random';
+import {
+  BOARD_ODDS,
+  HAND_ODDS,
+  pieceNear,
+  squareNear,
+  withAdded,
+  withPieceOn,
+  withWatchOver,
+} from './placement';
 import type { Verdict } from './screen';
 import { kingIn, type Sketch } from './sketch';
 
 type Edit = (sketch: Sketch, random: Random) => Sketch;
-
-function oddsOf<Name extends Role>(weights: Partial<Record<Name, number>>): [Name, number][] {
-  return Object.entries(weights) as [Name, number][];
-}
-
-const BOARD_ODDS: Record<Color, [Role, number][]> = {
-  [ATTACKER]: oddsOf({
-    pawn: 3,
-    promotedPawn: 2,
-    lance: 2,
-    knight: 3,
-    silver: 4,
-    gold: 3,
-    bishop: 3,
-    rook: 3,
-    horse: 3,
-    dragon: 3,
-  }),
-  [DEFENDER]: oddsOf({
-    pawn: 6,
-    lance: 2,
-    knight: 3,
-    silver: 3,
-    gold: 3,
-    bishop: 1.5,
-    rook: 1.5,
-    horse: 0.5,
-    dragon: 0.3,
-    promotedPawn: 0.3,
-  }),
-};
-const HAND_ODDS = oddsOf<HandRole>({
-  pawn: 1.5,
-  lance: 2,
-  knight: 3,
-  silver: 4,
-  gold: 4,
-  bishop: 2,
-  rook: 2,
-});
-
-function squareNear(centre: Square, reach: number, random: Random): Square {
-  const [file, rank] = [fileOf(centre), rankOf(centre)].map((line) =>
-    random.between(Math.max(line - reach, 1), Math.min(line + reach, 9)),
-  );
-  return squareAt(file, rank);
-}
-
-function pieceNear(king: Square, color: Color, random: Random): PlacedPiece {
-  const role = random.weighted(BOARD_ODDS[color]);
-  const square = squareNear(king, isRanging(role) || role === 'knight' ? 3 : 2, random);
-  const piece = { color, role, square };
-  return looksOdd(piece) && random.chance(0.8) ? pieceNear(king, color, random) : piece;
-}
-
-/** A square from which the piece could reach its own, were the board empty. */
-export function pickOrigin(
-  { color, role, square }: PlacedPiece,
-  random: Random,
-): Square | undefined {
-  const { steps, slides } = MOVEMENTS[role];
-  const direction = random.pick([...steps, ...slides]);
-  const reach =
-    (slides.includes(direction) ? random.between(1, 3) : 1) * (color === ATTACKER ? 1 : -1);
-  const file = fileOf(square) + direction.right * reach;
-  const rank = rankOf(square) + direction.forward * reach;
-  return isOnBoard(file, rank) ? squareAt(file, rank) : undefined;
-}
-
-/** Changes nothing if the piece's square is taken. */
-function withAdded(sketch: Sketch, piece: PlacedPiece): Sketch {
-  const isTaken = sketch.pieces.some(({ square }) => square === piece.square);
-  return isTaken ? sketch : { ...sketch, pieces: [...sketch.pieces, piece] };
-}
 
 const addAttacker: Edit = (sketch, random) =>
   withAdded(sketch, pieceNear(kingIn(sketch), ATTACKER, random));
@@ -212,18 +145,6 @@ const MUTATIONS: [Edit, number][] = [
   [changeHand, 2],
   [slide, 1.5],
 ];
-
-function withPieceOn(sketch: Sketch, color: Color, square: Square, random: Random): Sketch {
-  const piece = { color, role: random.weighted(BOARD_ODDS[color]), square };
-  return looksOdd(piece) ? sketch : withAdded(sketch, piece);
-}
-
-function withWatchOver(sketch: Sketch, color: Color, target: Square, random: Random): Sketch {
-  const role = random.weighted(BOARD_ODDS[color]);
-  const square = pickOrigin({ color, role, square: target }, random);
-  if (square === undefined || looksOdd({ color, role, square })) return sketch;
-  return withAdded(sketch, { color, role, square });
-}
 
 /** Mostly fills a troublesome square with a defender, or has the side that needs it watch it. */
 export function repaired(sketch: Sketch, { grade, troubles }: Verdict, random: Random): Sketch {

@@ -14,7 +14,8 @@ import {
 } from '@atamakin/shogi';
 import { ATTACKER, DEFENDER } from '../board';
 import type { Random } from '../random';
-import { addDefender, pickOrigin } from './edits';
+import { addDefender } from './edits';
+import { pickOrigin } from './placement';
 import { positionOf, type Sketch } from './sketch';
 
 const TRIES = 30;

@@ -1,10 +1,11 @@
 import { shapeKey, type Tsume } from '../../../soundness';
-import { countIn, endingKey, routeKey, settingKey, type Census } from '../analysis/likeness';
+import { censusKeys, endingKey, routeKey, settingKey } from '../analysis/likeness';
 import { motifsOf } from '../analysis/motifs';
 import { charmOf, isGood } from '../analysis/quality';
 import { studyOf } from '../analysis/study';
 import { bestBy } from '../best-by';
 import type { Random } from '../random';
+import { addTo, type Tally } from '../tally';
 
 interface Entry {
   tsume: Tsume;
@@ -19,7 +20,7 @@ const GOOD_PARENT_BONUS = 2;
 /** The sound problems of one length found so far, without mirrors or shifts of each other. */
 export class Stock {
   readonly problems: Tsume[] = [];
-  readonly census: Census = new Map();
+  readonly census: Tally = new Map();
   /** Problems that share a route, a setting or their motifs. Each stands in three families. */
   private readonly families = new Map<string, Entry[]>();
   private readonly shapes = new Set<string>();
@@ -31,7 +32,7 @@ export class Stock {
     if (this.shapes.has(shape)) return;
     this.shapes.add(shape);
     this.problems.push(tsume);
-    if (isGood(steps)) countIn(this.census, steps);
+    if (isGood(steps)) addTo(this.census, censusKeys(steps));
 
     const motifs = motifsOf(study);
     const charm = charmOf(study, motifs) + (isGood(steps) ? GOOD_PARENT_BONUS : 0);

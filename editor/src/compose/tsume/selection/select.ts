@@ -1,7 +1,7 @@
 import { LIMITS } from '@atamakin/models';
 import { isGood } from '../analysis/quality';
 import { bestBy } from '../best-by';
-import { Tally } from '../tally';
+import { addTo, countOf, type Tally } from '../tally';
 import { arrange } from './arrange';
 import type { Candidate } from './candidate';
 import type { Brief } from './catalogue';
@@ -21,12 +21,12 @@ interface Section {
   traits: Tally;
 }
 
-/** In points of charm: for a point of difficulty, a theme in every check, a trait twice as common. */
+/** The charm of a point of difficulty, a theme in every check, and a trait half as common. */
 const LEANING_WEIGHT = 0.2;
 const THEME_WEIGHT = 6;
 const REPETITION_WEIGHT = 0.6;
 
-/** Below this a diagram is crowded or unnatural. A mate in 1 has no sacrifice to earn charm with. */
+/** Below this a diagram is crowded or unnatural. A mate in 1 has no sacrifice to lift it. */
 const LEAST_CHARM = -1;
 const LEAST_ONE_MOVE_CHARM = -2.5;
 
@@ -47,8 +47,8 @@ function sectionsOf({ brief, problems }: Selection, candidates: Candidate[]): Se
   return Object.entries(brief.counts).map(([moves, count]) => {
     const hasLength = ({ length }: Candidate): boolean => length === Number(moves);
     const published = problems.filter(hasLength);
-    const traits = new Tally();
-    for (const problem of published) traits.add(problem.traits);
+    const traits: Tally = new Map();
+    for (const problem of published) addTo(traits, problem.traits);
     const offers = offersTo(brief, candidates.filter(hasLength));
     return { brief, vacancies: count - published.length, offers, chosen: [], traits };
   });
@@ -71,7 +71,7 @@ function turnsOf(sections: Section[]): Section[] {
 }
 
 function repetitionIn(section: Section, { traits }: Candidate): number {
-  return traits.reduce((total, trait) => total + Math.log2(1 + section.traits.of(trait)), 0);
+  return traits.reduce((total, trait) => total + Math.log2(1 + countOf(section.traits, trait)), 0);
 }
 
 /**
@@ -79,10 +79,14 @@ function repetitionIn(section: Section, { traits }: Candidate): number {
  * short rather than take a near-copy of any problem, and its free problems keep their places.
  */
 export function select(published: Selection[], candidates: Candidate[]): Selection[] {
-  const claimed = new Tally();
-  const claim = ({ claims }: Candidate): void => claimed.add(claims.map(({ key }) => key));
+  const claimed: Tally = new Map();
+  const claim = ({ claims }: Candidate): void =>
+    addTo(
+      claimed,
+      claims.map(({ key }) => key),
+    );
   const isFresh = ({ claims }: Candidate): boolean =>
-    claims.every(({ key, limit }) => claimed.of(key) < limit);
+    claims.every(({ key, limit }) => countOf(claimed, key) < limit);
   published.flatMap(({ problems }) => problems).forEach(claim);
 
   const good = candidates.filter(isWorthPublishing);
@@ -96,7 +100,7 @@ export function select(published: Selection[], candidates: Candidate[]): Selecti
     if (!best) continue;
     claim(best);
     section.chosen.push(best);
-    section.traits.add(best.traits);
+    addTo(section.traits, best.traits);
   }
 
   return published.map(({ brief, problems }, index) => {

@@ -60,7 +60,7 @@ function describeMiss(study: Study, say: Say): LocalizedText[] {
   return [say(MISSES[isTooEarly ? 'tooEarly' : kindOfEscape(reply)], facts)];
 }
 
-/** A paragraph on what each check achieves, and one on another defence and the likeliest mistake. */
+/** A paragraph on the solution, and one on another defence and the likeliest mistake. */
 export function explanationOf(study: Study): LocalizedText {
   const say = speaker(`explanation ${study.sfen}`);
   const isOneMove = study.steps.length === 1;
