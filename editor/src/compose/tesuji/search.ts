@@ -40,8 +40,8 @@ export async function searchStudies({ seed, workers, workDir }: ComposeOptions):
   const scouts = new Piscina<ScoutTask, Lead[]>({
     filename: new URL('scout/worker.mjs', import.meta.url).href,
     name: 'scoutGame',
-    minThreads: Math.ceil(workers / 2),
-    maxThreads: Math.ceil(workers / 2),
+    minThreads: workers,
+    maxThreads: workers,
   });
 
   /** At most one sound lead for each want. */

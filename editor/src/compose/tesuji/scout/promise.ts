@@ -14,23 +14,28 @@ const DISTRACTION = 3;
 export function isPromising(play: Play, motif: TesujiMotif): boolean {
   const technique = motif === 'numbersAttack' ? detectTechnique(play) : detectShape(play);
   if (technique?.motif !== motif || hangingCount(play.position, play.move.to) > 0) return false;
-  return seemsToWin(play, technique) && isCalmOtherwise(play);
+  return isInstructive(play, technique) && seemsToWin(play, technique) && isCalmOtherwise(play);
+}
+
+function isInstructive({ move, after }: Play, technique: Technique): boolean {
+  switch (technique.motif) {
+    case 'danglingPawn':
+      // A tokin counts for most where it comes to grips with a defender.
+      return guardsOf(after, squareAhead(move.to)).length > 0;
+    case 'strikingPawn':
+      // A guarded pawn merely chases the piece, where a striking pawn is given up.
+      return gainOn(after, move.to) > 0;
+    case 'numbersAttack':
+      // Games are full of plain trades in front of the camp, and one is much like the next.
+      return technique.square !== move.to || rankOf(move.to) <= LAST_RANK_OF_ENEMY_CAMP;
+    default:
+      return true;
+  }
 }
 
 function seemsToWin(play: Play, technique: Technique): boolean {
   const { leastGain } = HUNTS[technique.motif];
-  // A tokin counts for most where it comes to grips with a defender.
-  if (technique.motif === 'danglingPawn')
-    return guardsOf(play.after, squareAhead(play.move.to)).length > 0;
-  // A guarded pawn merely chases the piece, where a striking pawn is given up.
-  if (technique.motif === 'strikingPawn' && gainOn(play.after, play.move.to) === 0) return false;
-  // Games are full of plain trades in front of the camp, and one is much like the next.
-  if (
-    technique.family === 'numbers' &&
-    rankOf(technique.square) > LAST_RANK_OF_ENEMY_CAMP &&
-    technique.square === play.move.to
-  )
-    return false;
+  if (leastGain === 0) return true;
   const replies = legalMoves(play.after).filter((reply) => isDirectReply(play, technique, reply));
   const ways = technique.family === 'offer' ? [winsAtOnce, winsByDoubleAttack] : [winsAtOnce];
   return replies.length > 0 && winsAgainst(play, replies, leastGain, ways);
