@@ -22,6 +22,9 @@ import { pieceName, roleName, speaker, squareNames, type Facts } from './words';
 /** What a hint is about, with any facts that only it needs. */
 type Idea = [kind: keyof typeof HINTS, facts?: Facts];
 
+/** A longer list of squares is harder to read than the problem. */
+const MOST_FLIGHTS_NAMED = 2;
+
 function sacrificeIdea(sacrifice: Sacrifice, study: Study): Idea {
   const facts = sacrificeFacts(sacrifice, study);
   const purpose = purposeOf(sacrifice);
@@ -45,11 +48,10 @@ function oneMoveIdea({ start, mate }: Study): Idea {
   const open = covered.filter(
     (square) => !pieceAt(start, square) && attackersOf(start, square, ATTACKER).length === 0,
   );
-  if (open.length > 0) return ['flights', { flights: squareNames(...open) }];
   const supporter = supporterOf(mate);
-  return supporter === undefined
-    ? ['boxedIn']
-    : ['foothold', { supporter: pieceName(start, supporter) }];
+  if (supporter !== undefined && (open.length === 0 || open.length > MOST_FLIGHTS_NAMED))
+    return ['foothold', { supporter: pieceName(start, supporter) }];
+  return open.length > 0 ? ['flights', { flights: squareNames(...open) }] : ['boxedIn'];
 }
 
 function ideaOf(study: Study): Idea {
