@@ -28,7 +28,6 @@ export function ResultSheet({ top, maxShare, actions, children }: Props): ReactE
       animatedPosition={top}
       enableContentPanningGesture={false}
       handleComponent={null}
-      backgroundComponent={Background}
     >
       <BottomSheetView>
         <View style={{ maxHeight: maxShare * height + insets.bottom }}>
@@ -47,9 +46,4 @@ export function ResultSheet({ top, maxShare, actions, children }: Props): ReactE
       </BottomSheetView>
     </BottomSheet>
   );
-}
-
-/** The library's own background is read out as an adjustable "Bottom Sheet", in any language. */
-function Background(): ReactElement {
-  return <View className="absolute inset-0 rounded-t-sheet bg-white" />;
 }
