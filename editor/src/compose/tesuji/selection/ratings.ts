@@ -1,5 +1,7 @@
 import { handOf, placedPieces, rankOf, type Position } from '@atamakin/shogi';
+import { LAST_RANK_OF_ENEMY_CAMP } from '../board';
 import { profitOf } from '../study/balance';
+import { differsOnlyInPromotion } from '../study/standards';
 import { movesOf } from '../study/story';
 import type { Study } from '../study/study';
 import type { TesujiMotif } from '../techniques/technique';
@@ -32,23 +34,29 @@ export function difficultyOf({ key, technique, story, surprise }: Study): number
 
 /** Highest when the learner plays the whole line, and it turns a level, tidy game into a clear gain. */
 export function appealOf(study: Study): number {
-  const { key, technique, verdict, story, solution, balance, refusal, temptation } = study;
-  const isForkTaken =
-    technique.family === 'doubleAttack' && story.steps[0].reply.to === key.move.to;
-  const addsAttacker = technique.family === 'numbers' && technique.square !== key.move.to;
+  const { key, verdict, story, solution, balance, refusal, temptation } = study;
   const leadWithoutAnswer = verdict.score - verdict.margin;
+  const rivals = verdict.alternatives.filter((move) => !differsOnlyInPromotion(move, key.move));
   return (
+    clarityOf(study) +
     (solution.length === movesOf(story).length ? 2 : 0) +
-    (addsAttacker ? 1.5 : 0) +
     Math.min(verdict.margin, 800) / 400 +
     Math.min(profitOf(balance), 6) / 4 +
     (temptation && temptation.fault !== 'tooSlow' ? 0.5 : 0) -
     Math.max(leadWithoutAnswer - 1000, 0) / 500 -
-    verdict.alternatives.length * 0.5 -
+    rivals.length * 1.5 -
     (refusal ? 0.5 : 0) -
-    (isForkTaken ? 2 : 0) -
     disorderOf(key.position)
   );
+}
+
+/** Above 0 for the textbook form of a technique, and below for one that barely shows it. */
+function clarityOf({ key, technique, story }: Study): number {
+  if (technique.family === 'doubleAttack') return story.steps[0].reply.to === key.move.to ? -2 : 0;
+  if (technique.family !== 'numbers') return 0;
+  const addsAttacker = technique.square !== key.move.to;
+  if (addsAttacker) return 2;
+  return rankOf(technique.square) <= LAST_RANK_OF_ENEMY_CAMP ? 0 : -2;
 }
 
 /** Kings that have left their two back ranks, and other pieces inside the opposing camp. */

@@ -9,6 +9,7 @@ export interface FilledShelf {
   studies: Study[];
 }
 
+const LEAST_APPEAL = -0.5;
 /** The problems that anyone may try before subscribing. */
 const WINDOW_SIZE = 5;
 /** How far ahead to look for a problem that is unlike the one before it. */
@@ -16,7 +17,8 @@ const LOOK_AHEAD = 8;
 
 /** Shares the studies out, each at most once. A shelf stays short if too few suit it. */
 export function fillShelves(studies: Study[]): FilledShelf[] {
-  const stock = new Set(withoutLookAlikes(highestFirst(studies, appealOf)));
+  const worthy = studies.filter((study) => appealOf(study) >= LEAST_APPEAL);
+  const stock = new Set(withoutLookAlikes(highestFirst(worthy, appealOf)));
 
   function fill(shelf: MotifShelf, scoreOf: (study: Study) => number): FilledShelf {
     const suited = [...stock].filter(({ technique }) => shelf.motifs.includes(technique.motif));

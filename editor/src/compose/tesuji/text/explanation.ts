@@ -95,7 +95,11 @@ function temptation(say: Say, study: Study): Sentence {
   if (!study.temptation) return undefined;
   const { play, reply, fault, isPremature } = study.temptation;
   const prize = pieceAt(play.position, play.move.to);
-  const isForcing = prize !== undefined || isCheck(play.after) || reply.to === play.move.to;
+  const isForcing =
+    prize !== undefined ||
+    play.move.kind === 'drop' ||
+    isCheck(play.after) ||
+    reply.to === play.move.to;
   const usual = isForcing ? TEMPTATIONS.forcing : TEMPTATIONS.quiet;
   return say(isPremature ? TEMPTATIONS.premature : usual, {
     move: playName(play),
