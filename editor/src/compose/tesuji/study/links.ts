@@ -32,7 +32,7 @@ export function isDirectReply({ after, move }: Play, technique: Technique, reply
   }
 }
 
-export function winsPiece({ position, move }: Play): boolean {
+function winsPiece({ position, move }: Play): boolean {
   return gainOf(position, move) > VALUES.pawn;
 }
 
