@@ -36,6 +36,8 @@ export function Board({
     height: screen.height,
   });
   const layout = useMemo(() => layOutTable({ width, height }, bottom), [width, height, bottom]);
+  // On a tall phone it takes no more room than it fills, so what is above it stays beside it.
+  const maxHeight = layOutTable(screen, bottom).height;
   usePieceSound(play.lastMove, soundOn);
 
   // Measured before the first paint, so the board never jumps to its size.
@@ -44,7 +46,12 @@ export function Board({
   }, []);
 
   return (
-    <View ref={view} className="flex-1" onLayout={(event) => setSpace(event.nativeEvent.layout)}>
+    <View
+      ref={view}
+      className="flex-1"
+      style={{ maxHeight }}
+      onLayout={(event) => setSpace(event.nativeEvent.layout)}
+    >
       <View className="absolute inset-0 justify-center">
         <StayAbove
           edge={sheetTop}

@@ -21,6 +21,8 @@ const cellClasses = cva('m-1 h-14 items-center justify-center rounded-row border
   },
 });
 
+const NOTED_RING = { borderWidth: 2, borderColor: tones.noted.solid };
+
 interface Props extends ProblemProgress {
   number: number;
   locked: boolean;
@@ -45,6 +47,7 @@ export const ProblemCell = memo(function ProblemCell({
       aria-label={spoken.join(', ')}
       onPress={() => onOpen(number)}
       className={cellClasses({ look: marks.at(0) ?? (locked ? 'locked' : 'unsolved') })}
+      style={progress.noted && NOTED_RING}
     >
       <Text
         variant="row"

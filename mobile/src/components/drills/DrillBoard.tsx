@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Board } from '@/components/board/Board';
-import { layOutTable } from '@/components/board/table-layout';
 import { useSolving } from '@/components/board/useSolving';
 import { useLanguage } from '@/hooks/useLanguage';
 import { localize } from '@/i18n/language';
@@ -33,8 +32,6 @@ export function DrillBoard({ plan, drill, onAnswer }: Props): ReactElement {
     paused: !isAnswering,
     isInTime: () => performance.now() < drill.deadline,
   });
-  // On a tall phone the board takes no more room than it fills, so the clock stays beside it.
-  const maxHeight = layOutTable(useWindowDimensions(), board.bottom).height;
 
   return (
     <View className="flex-1" style={{ paddingBottom: insets.bottom + 8 }}>
@@ -45,9 +42,7 @@ export function DrillBoard({ plan, drill, onAnswer }: Props): ReactElement {
         style={{ opacity: isCountingIn ? 0 : 1 }}
       >
         <DrillPrompt drill={drill} instruction={instruction} />
-        <View className="flex-1" style={{ maxHeight }}>
-          <Board {...board} hidden={isCountingIn || (isFlash && isAnswering)} />
-        </View>
+        <Board {...board} hidden={isCountingIn || (isFlash && isAnswering)} />
       </View>
       {isCountingIn && <CountIn deadline={drill.deadline} contest={{ collectionId, ...setup }} />}
     </View>

@@ -71,7 +71,7 @@ export function ProblemRound({
 
   return (
     <View className="flex-1 overflow-hidden">
-      <Veiled when={outcome !== undefined && !movesOn}>
+      <Veiled when={outcome !== undefined && !movesOn} className="mt-auto">
         <View className="min-h-[52px] justify-center py-1">
           <Instruction
             problem={problem}
@@ -87,7 +87,7 @@ export function ProblemRound({
         sheetTop={sheetTop}
         keptRows={rows}
       />
-      <Veiled when={outcome !== undefined}>
+      <Veiled when={outcome !== undefined} className="mt-auto">
         <HelpButtons hint={hint} onGiveUp={round.giveUp} />
       </Veiled>
       {outcome && isPainted && !movesOn && (
