@@ -2,7 +2,7 @@ import { buildApp, type HttpOptions } from '@atamakin/server/app';
 import { connectDatabase } from '@atamakin/server/db/connection';
 import { createRepositories, type Repositories } from '@atamakin/server/repositories';
 import type { Services } from '@atamakin/server/services';
-import { DEFAULT_THROTTLE_LIMITS, type ThrottleLimits } from '@atamakin/server/throttles/rules';
+import { DEFAULT_THROTTLE_LIMITS, type ThrottleLimits } from '@atamakin/server/throttles/limits';
 import { systemClock, type Clock } from '@atamakin/server/time';
 import cors from '@fastify/cors';
 import { fakeIdentityVerifier, fakePurchaseVerifier } from './fake-verifiers';

@@ -4,7 +4,7 @@ import { APPLE, createIdentityVerifier, GOOGLE } from './auth/identity-verifier'
 import type { Config } from './config';
 import { refusingPurchaseVerifier } from './entitlements/purchase-verifier';
 import type { Repositories } from './repositories';
-import { DEFAULT_THROTTLE_LIMITS } from './throttles/rules';
+import { DEFAULT_THROTTLE_LIMITS } from './throttles/limits';
 import { systemClock } from './time';
 
 export function buildProductionApp(

@@ -1,7 +1,7 @@
 import type { IdentityVerifier } from './auth/identity-verifier';
 import type { PurchaseVerifier } from './entitlements/purchase-verifier';
 import type { Repositories } from './repositories';
-import type { ThrottleLimits } from './throttles/rules';
+import type { ThrottleLimits } from './throttles/limits';
 import type { Clock } from './time';
 
 /** What routes and rules depend on. An entry point chooses them and hands them to `buildApp`. */

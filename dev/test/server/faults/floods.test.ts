@@ -1,5 +1,5 @@
 import { buildApp } from '@atamakin/server/app';
-import { DEFAULT_THROTTLE_LIMITS } from '@atamakin/server/throttles/rules';
+import { DEFAULT_THROTTLE_LIMITS } from '@atamakin/server/throttles/limits';
 import type { InjectOptions } from 'fastify';
 import { expect, test, vi } from 'vitest';
 import { createDevServices } from '../../../server/dev-server';

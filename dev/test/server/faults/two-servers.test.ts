@@ -1,7 +1,7 @@
 import { buildApp } from '@atamakin/server/app';
 import { connectDatabase } from '@atamakin/server/db/connection';
 import { createRepositories } from '@atamakin/server/repositories';
-import { DEFAULT_THROTTLE_LIMITS } from '@atamakin/server/throttles/rules';
+import { DEFAULT_THROTTLE_LIMITS } from '@atamakin/server/throttles/limits';
 import { expect, onTestFinished, test } from 'vitest';
 import { setUpPostgresApi } from '../support/api';
 import {

@@ -5,7 +5,7 @@ import { FILE_STRIDE, rankOf, SQUARES, type Square } from '../square';
 import { EMPTY, tableByPiece, WALL, type PieceCode } from './piece-code';
 
 /** The 81 squares and the walls around them. */
-export const CELL_COUNT = 123;
+const CELL_COUNT = 123;
 /** A wall cell, which stands for "no square". No line leads to it or from it. */
 export const NO_SQUARE = 0;
 /** Tables about two squares are indexed by `(from << PAIR_SHIFT) | to`. */

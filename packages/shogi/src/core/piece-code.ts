@@ -6,7 +6,7 @@ export type PieceCode = number;
 export type Side = number;
 
 export const PAWN = 1;
-export const LANCE = 2;
+const LANCE = 2;
 export const KNIGHT = 3;
 const SILVER = 4;
 const BISHOP = 5;

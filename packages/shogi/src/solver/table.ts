@@ -7,7 +7,7 @@ export type Finding = number;
 export const DEPTH_SHIFT = 15;
 export const MOVE_MASK = 32767;
 /** Reads as no move, at depth -1. */
-export const NOT_SEARCHED = -32768;
+const NOT_SEARCHED = -32768;
 
 const SLOT_COUNT = 2 ** 17;
 /** A slot holds its owner, the two keys and the finding. */
