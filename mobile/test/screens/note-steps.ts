@@ -8,7 +8,7 @@ import { makeCollection, mateIn1, sampleLibrary } from '../support/sample-librar
 import { sql } from '../support/server';
 
 const [{ sfen, solution }] = mateIn1.problems;
-export const fiveHundred = makeCollection('Five hundred', Array(500).fill([sfen, solution[0]]));
+const fiveHundred = makeCollection('Five hundred', Array(500).fill([sfen, solution[0]]));
 export const largeLibrary = {
   ...sampleLibrary,
   collections: [...sampleLibrary.collections, fiveHundred],

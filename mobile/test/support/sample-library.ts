@@ -89,7 +89,7 @@ export const forks = makeCollection('Forks', [SILVER_FORK], {
 });
 
 /** Every beginner daily is solved by G*4a, and every advanced one by R*2b and S*3b. */
-export const dailyPools = [
+const dailyPools = [
   makeCollection('Beginner pool', Array(12).fill(MATES_IN_1[0]), {
     listed: false,
     theme: 'beginner',

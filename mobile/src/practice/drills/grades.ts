@@ -1,6 +1,6 @@
 import type { DrillMode, Session } from '@atamakin/models';
 
-export const TREND_LENGTH = 30;
+const TREND_LENGTH = 30;
 
 /** Null lets every mode, or every collection, through. */
 export interface GradeFilter {
