@@ -76,7 +76,8 @@ export const attempts = pgTable(
   },
   (table) => [
     index('attempts_changes_index').on(table.userId, table.changeNumber),
-    index('attempts_problem_index').on(table.problemId, table.userId),
+    // User first, so that one upload writes to few index pages.
+    index('attempts_problem_index').on(table.userId, table.problemId),
     index('attempts_session_index')
       .on(table.sessionId)
       .where(sql`session_id is not null`),
