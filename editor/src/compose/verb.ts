@@ -1,11 +1,5 @@
 import { fileURLToPath } from 'node:url';
-
-export interface ComposeOptions {
-  seed: number;
-  workers: number;
-  /** Keeps finished work, so that a stopped run can be taken up again. */
-  workDir: string;
-}
+import type { ComposeOptions } from './options';
 
 const DEFAULT_WORK_DIR = fileURLToPath(new URL('../../../.cache/compose', import.meta.url));
 

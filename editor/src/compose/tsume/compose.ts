@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { buildCollection } from '../../library/collection';
 import { readCollectionFile, writeCollectionFile } from '../../library/collection-file';
 import { collectionPath } from '../../library/paths';
-import type { ComposeOptions } from '../verb';
+import type { ComposeOptions } from '../options';
 import { search } from './search/search';
 import { candidateOf } from './selection/candidate';
 import { CATALOGUE, type Brief } from './selection/catalogue';

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseSfen, parseSquare, parseUsi, toSfen } from '@atamakin/shogi';
 import { afterAll, describe, expect, test } from 'vitest';
-import { randomFrom } from '../../../src/compose/tsume/random';
+import { randomFrom } from '../../../src/compose/random';
 import { breed } from '../../../src/compose/tsume/search/breed';
 import { refine } from '../../../src/compose/tsume/search/refine';
 import { screen } from '../../../src/compose/tsume/search/screen';

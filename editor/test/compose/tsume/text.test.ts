@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { explanationOf } from '../../../src/compose/tsume/text/explanation';
 import { hintOf } from '../../../src/compose/tsume/text/hint';
 import { writeProblem } from '../../../src/compose/tsume/text/problem';
-import { speaker } from '../../../src/compose/tsume/text/words';
+import { speaker } from '../../../src/compose/words';
 import * as problems from './problems';
 
 describe('an explanation', () => {

@@ -1,6 +1,6 @@
 import { legalMoves, toSfen, toUsi, type Move, type Position } from '@atamakin/shogi';
 import { createHash } from 'node:crypto';
-import type { WorkFile } from '../work-file';
+import type { WorkFile } from '../../work-file';
 import type { Engines, Search } from './engines';
 import type { Opinion } from './opinion';
 

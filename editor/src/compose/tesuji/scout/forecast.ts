@@ -7,7 +7,7 @@ import {
   type Move,
   type Position,
 } from '@atamakin/shogi';
-import { isMajor } from '../../tsume/board';
+import { isMajor } from '../../board';
 import { gainOf, valueOn } from '../material';
 import { playOf } from '../techniques/detect';
 import { findDoubleAttack } from '../techniques/double-attacks';

@@ -1,5 +1,5 @@
 import { INITIAL_SFEN, isLegalMove, parseSfen, parseUsi, type Position } from '@atamakin/shogi';
-import type { Random } from '../../tsume/random';
+import type { Random } from '../../random';
 import { playUsi } from '../board';
 import type { Engines, Search } from '../engines/engines';
 import type { Opinion } from '../engines/opinion';

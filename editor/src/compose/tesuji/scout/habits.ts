@@ -14,7 +14,7 @@ import {
   type Position,
   type Role,
 } from '@atamakin/shogi';
-import type { Random } from '../../tsume/random';
+import type { Random } from '../../random';
 import { asSente, playUsi, turnedSquare } from '../board';
 import { gainOf } from '../material';
 import type { Game } from './games';

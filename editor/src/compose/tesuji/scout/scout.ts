@@ -7,7 +7,7 @@ import {
   type Color,
   type Position,
 } from '@atamakin/shogi';
-import { randomFrom, type Random } from '../../tsume/random';
+import { randomFrom, type Random } from '../../random';
 import { playOf } from '../techniques/detect';
 import type { Scene, TesujiMotif } from '../techniques/technique';
 import type { Want } from '../wants';

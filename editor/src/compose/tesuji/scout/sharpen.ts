@@ -6,8 +6,8 @@ import {
   type Move,
   type Position,
 } from '@atamakin/shogi';
-import { bestBy } from '../../tsume/best-by';
-import type { Random } from '../../tsume/random';
+import { bestBy } from '../../best-by';
+import type { Random } from '../../random';
 import type { Search } from '../engines/engines';
 import { bestMove, type Referees } from '../engines/referees';
 import { differsOnlyInPromotion, isQuietMotif } from '../study/standards';

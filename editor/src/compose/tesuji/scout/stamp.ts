@@ -15,9 +15,9 @@ import {
   type Position,
   type Role,
 } from '@atamakin/shogi';
-import { bestBy } from '../../tsume/best-by';
-import { distance } from '../../tsume/board';
-import type { Random } from '../../tsume/random';
+import { bestBy } from '../../best-by';
+import { distance } from '../../board';
+import type { Random } from '../../random';
 import { intoHand } from './variations';
 
 /** The few pieces that a textbook technique needs, and the files that hold no other pawn. */

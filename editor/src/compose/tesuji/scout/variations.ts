@@ -21,8 +21,8 @@ import {
   type Position,
   type Role,
 } from '@atamakin/shogi';
-import type { Random } from '../../tsume/random';
-import { isMajor } from '../../tsume/board';
+import { isMajor } from '../../board';
+import type { Random } from '../../random';
 import { asSente, squareAhead } from '../board';
 import { capturesOn, gainOf } from '../material';
 import { sceneAfter } from '../techniques/detect';

@@ -1,5 +1,5 @@
 import { pieceAt, placedPieces, SQUARES, type Position } from '@atamakin/shogi';
-import { distance } from '../../tsume/board';
+import { distance } from '../../board';
 import type { Study } from '../study/study';
 
 type Keyed = Pick<Study, 'key' | 'technique'>;

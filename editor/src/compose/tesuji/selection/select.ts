@@ -1,4 +1,4 @@
-import { bestBy } from '../../tsume/best-by';
+import { bestBy } from '../../best-by';
 import type { Study } from '../study/study';
 import { withoutLookAlikes } from './likeness';
 import { appealOf, difficultyOf } from './ratings';

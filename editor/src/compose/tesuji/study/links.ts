@@ -1,6 +1,6 @@
 // Whether a move follows from the one before it. A line that wins for some other reason is no lesson.
 import { isLegalMove, movedRole, type Move } from '@atamakin/shogi';
-import { isMajor } from '../../tsume/board';
+import { isMajor } from '../../board';
 import { guardsOf, squareAhead } from '../board';
 import { gainOf, gainOn, VALUES } from '../material';
 import { playOf } from '../techniques/detect';

@@ -1,5 +1,5 @@
 import { movedRole, type Move } from '@atamakin/shogi';
-import { isMajor } from '../../tsume/board';
+import { isMajor } from '../../board';
 import type { Search } from '../engines/engines';
 import type { Play, TesujiMotif } from '../techniques/technique';
 import type { Standard } from './verdict';

@@ -1,5 +1,5 @@
 import { attacksFrom, fileOf, pieceAt, rankOf, type PlacedPiece } from '@atamakin/shogi';
-import { isMajor } from '../../tsume/board';
+import { isMajor } from '../../board';
 import { guardsOf, isRook, pieceBehind, pieceOn } from '../board';
 import { gainOn, valueOn, VALUES } from '../material';
 import type { DoubleAttack, Play } from './technique';

@@ -1,5 +1,5 @@
 import { pieceAt, rankOf } from '@atamakin/shogi';
-import { isMajor } from '../../tsume/board';
+import { isMajor } from '../../board';
 import { LAST_RANK_OF_ENEMY_CAMP, pieceOn, squareAhead } from '../board';
 import { capturesOn, forceOn, gainOn } from '../material';
 import type { DanglingPawn, Offer, Play, Technique } from './technique';

@@ -9,7 +9,7 @@ import {
   placedPieces,
   withPiece,
 } from '@atamakin/shogi';
-import { pieceName, prose, roleName, type Say } from '../../tsume/text/words';
+import { pieceName, prose, roleName, type Say } from '../../words';
 import { guardsOf, squareAhead } from '../board';
 import { profitOf } from '../study/balance';
 import type { Study } from '../study/study';

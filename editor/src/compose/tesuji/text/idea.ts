@@ -1,6 +1,6 @@
 import type { LocalizedText } from '@atamakin/models';
 import { fileOf, type PlacedPiece, type Position } from '@atamakin/shogi';
-import { pieceName, roleName, squareNames, type Facts } from '../../tsume/text/words';
+import { pieceName, roleName, squareNames, type Facts } from '../../words';
 import { squareAhead } from '../board';
 import type { Study } from '../study/study';
 import type { DoubleAttack, Offer, TesujiMotif } from '../techniques/technique';

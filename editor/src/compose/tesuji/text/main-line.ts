@@ -1,6 +1,6 @@
 import type { LocalizedText } from '@atamakin/models';
 import { isCheck, movedRole, pieceAt, type Move } from '@atamakin/shogi';
-import { moveNames, roleName, squareNames, type Say } from '../../tsume/text/words';
+import { moveNames, roleName, squareNames, type Say } from '../../words';
 import { dutyLeft, type Step } from '../study/links';
 import type { Story } from '../study/story';
 import { detectTechnique } from '../techniques/detect';

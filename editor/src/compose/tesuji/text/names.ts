@@ -1,6 +1,6 @@
 import type { LocalizedText } from '@atamakin/models';
 import type { Move, Role } from '@atamakin/shogi';
-import { moveNames, roleName } from '../../tsume/text/words';
+import { moveNames, roleName } from '../../words';
 import type { Play } from '../techniques/technique';
 
 const ALL_OF = new Intl.ListFormat('en-GB');

@@ -1,6 +1,6 @@
 import { toSfen, toUsi } from '@atamakin/shogi';
 import type { ProblemDraft } from '../../../library/collection';
-import { speaker } from '../../tsume/text/words';
+import { speaker } from '../../words';
 import type { Study } from '../study/study';
 import { explanationOf } from './explanation';
 import { factsOf, ideaOf } from './idea';

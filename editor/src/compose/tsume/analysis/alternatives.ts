@@ -12,8 +12,8 @@ import {
 } from '@atamakin/shogi';
 import { isSameRoute } from '../../../soundness/proof-flaws';
 import { stepsOf, type Step } from '../../../soundness/steps';
-import { distance, kingOf, originOf } from '../board';
-import { bestBy } from '../best-by';
+import { bestBy } from '../../best-by';
+import { distance, kingOf, originOf } from '../../board';
 import { declinesPromotion, isCapture } from './features';
 import type { Study } from './study';
 

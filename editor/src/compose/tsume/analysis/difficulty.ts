@@ -1,6 +1,6 @@
 import { checkingMoves, legalMoves, placedPieces } from '@atamakin/shogi';
 import { stepsOf, type Step } from '../../../soundness/steps';
-import { isMajor } from '../board';
+import { isMajor } from '../../board';
 import { canBeTaken } from './alternatives';
 import { declinesPromotion, isDistantDrop, pinAfter, uncoveredChecker } from './features';
 import { moverOf, type Study } from './study';

@@ -16,7 +16,7 @@ import {
   type Square,
 } from '@atamakin/shogi';
 import type { Step } from '../../../soundness/steps';
-import { ATTACKER, checkersOf, DEFENDER, distance, isRanging, kingOf, originOf } from '../board';
+import { ATTACKER, checkersOf, DEFENDER, distance, isRanging, kingOf, originOf } from '../../board';
 
 interface Pin {
   pinned: Square;

@@ -1,6 +1,6 @@
 import { attackersOf, attacksFrom, pieceAt, withPiece, type Square } from '@atamakin/shogi';
 import type { Step } from '../../../soundness/steps';
-import { ATTACKER, kingOf } from '../board';
+import { ATTACKER, kingOf } from '../../board';
 
 /** For each attacker's square, the empty squares beside the mated king that it alone covers. */
 export function flightsByCoverer({ after }: Step): Map<Square, Square[]> {

@@ -9,7 +9,7 @@ import {
   type Position,
 } from '@atamakin/shogi';
 import { isAttack, type Step } from '../../../soundness/steps';
-import { DEFENDER, distance, kingOf } from '../board';
+import { DEFENDER, distance, kingOf } from '../../board';
 import { pinAfter, uncoveredChecker } from './features';
 
 /** Spells each move's square relative to the king, the same for a line and its mirror image. */

@@ -1,6 +1,6 @@
 import type { Motif } from '@atamakin/models';
 import { fileOf, rankOf } from '@atamakin/shogi';
-import { checkersOf, kingOf, roleAt } from '../board';
+import { checkersOf, kingOf, roleAt } from '../../board';
 import {
   declinesPromotion,
   isDistantDrop,

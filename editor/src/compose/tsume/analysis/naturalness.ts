@@ -6,7 +6,7 @@ import {
   type PlacedPiece,
   type Role,
 } from '@atamakin/shogi';
-import { DEFENDER, isMajor } from '../board';
+import { DEFENDER, isMajor } from '../../board';
 
 const HOME_SQUARES: [Role, string][] = [
   ['pawn', '1c 2c 3c 4c 5c 1d 2d 3d 4d'],

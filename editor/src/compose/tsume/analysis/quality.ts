@@ -11,7 +11,7 @@ import {
   type Square,
 } from '@atamakin/shogi';
 import type { Step } from '../../../soundness/steps';
-import { ATTACKER, DEFENDER, distance, isMajor, kingOf } from '../board';
+import { ATTACKER, DEFENDER, distance, isMajor, kingOf } from '../../board';
 import { forbiddenPawnDrop, isCapture } from './features';
 import { clutterOf } from './naturalness';
 import { offersIn, type Sacrifice } from './sacrifices';

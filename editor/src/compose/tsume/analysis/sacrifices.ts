@@ -18,7 +18,7 @@ import {
 } from '@atamakin/shogi';
 import { isAttack, type Step } from '../../../soundness/steps';
 import { withoutPiece } from '../../../soundness/tsume-flaws';
-import { DEFENDER, kingOf, originOf } from '../board';
+import { DEFENDER, kingOf, originOf } from '../../board';
 
 type EffectKind =
   /** The captor now stands where the king would have run. */

@@ -2,9 +2,9 @@
 import { findMate, parseSfen, parseUsi, toSfen, toUsi } from '@atamakin/shogi';
 import { legalityFlaw, tsumeFlaws, type Tsume } from '../../../soundness';
 import { stepsOf } from '../../../soundness/steps';
+import { randomFrom, type Random } from '../../random';
 import { censusKeys, endingKey, lineKey, recastKey, settingKey } from '../analysis/likeness';
 import { isGood, isGoodLine } from '../analysis/quality';
-import { randomFrom, type Random } from '../random';
 import { addTo, countOf, type Tally } from '../tally';
 import { mutated, scattered } from './edits';
 import { draftOf, refine, type Draft } from './refine';

@@ -10,9 +10,9 @@ import {
   type Role,
   type Square,
 } from '@atamakin/shogi';
+import { ATTACKER, DEFENDER, distance } from '../../board';
+import type { Random } from '../../random';
 import { HOME_DEFENDERS } from '../analysis/naturalness';
-import { ATTACKER, DEFENDER, distance } from '../board';
-import type { Random } from '../random';
 import {
   BOARD_ODDS,
   HAND_ODDS,

@@ -11,9 +11,9 @@ import {
   type Role,
   type Square,
 } from '@atamakin/shogi';
+import { ATTACKER, DEFENDER, isRanging } from '../../board';
+import type { Random } from '../../random';
 import { looksOdd } from '../analysis/naturalness';
-import { ATTACKER, DEFENDER, isRanging } from '../board';
-import type { Random } from '../random';
 import type { Sketch } from './sketch';
 
 function oddsOf<Name extends Role>(weights: Partial<Record<Name, number>>): [Name, number][] {

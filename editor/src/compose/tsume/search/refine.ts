@@ -10,9 +10,9 @@ import {
 } from '@atamakin/shogi';
 import { stepsOf } from '../../../soundness/steps';
 import { withoutPiece } from '../../../soundness/tsume-flaws';
+import { ATTACKER } from '../../board';
+import type { Random } from '../../random';
 import { diagramCharm, isGood } from '../analysis/quality';
-import { ATTACKER } from '../board';
-import type { Random } from '../random';
 import { repaired, touchedUp } from './edits';
 import { isBetter, quickSearch, screen, type Grade } from './screen';
 import { kingIn, positionOf, sketchOf, type Sketch } from './sketch';

@@ -12,8 +12,8 @@ import {
   type Position,
   type Role,
 } from '@atamakin/shogi';
-import { ATTACKER, DEFENDER } from '../board';
-import type { Random } from '../random';
+import { ATTACKER, DEFENDER } from '../../board';
+import type { Random } from '../../random';
 import { addDefender } from './edits';
 import { pickOrigin } from './placement';
 import { positionOf, type Sketch } from './sketch';

@@ -1,8 +1,8 @@
 import { Piscina } from 'piscina';
 import { withProgress } from '../../../progress';
 import type { Tsume } from '../../../soundness';
-import { openWorkFile } from '../../tesuji/work-file';
-import { randomFrom } from '../random';
+import { randomFrom } from '../../random';
+import { openWorkFile } from '../../work-file';
 import type { Batch } from './breed';
 import { Stock } from './stock';
 

@@ -10,8 +10,8 @@ import {
   type Position,
   type Square,
 } from '@atamakin/shogi';
+import { ATTACKER, heldRoles } from '../../board';
 import { isCompact } from '../analysis/quality';
-import { ATTACKER, heldRoles } from '../board';
 
 /** A diagram being worked on. The defending king is its first piece. */
 export interface Sketch {

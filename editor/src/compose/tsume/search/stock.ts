@@ -1,10 +1,10 @@
 import { shapeKey, type Tsume } from '../../../soundness';
+import { bestBy } from '../../best-by';
+import type { Random } from '../../random';
 import { censusKeys, endingKey, routeKey, settingKey } from '../analysis/likeness';
 import { motifsOf } from '../analysis/motifs';
 import { charmOf, isGood } from '../analysis/quality';
 import { studyOf } from '../analysis/study';
-import { bestBy } from '../best-by';
-import type { Random } from '../random';
 import { addTo, type Tally } from '../tally';
 
 interface Entry {

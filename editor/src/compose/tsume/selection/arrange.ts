@@ -1,4 +1,4 @@
-import { bestBy } from '../best-by';
+import { bestBy } from '../../best-by';
 import type { Candidate } from './candidate';
 
 /** How many of the easiest problems left may be the next, and how many back a solver remembers. */

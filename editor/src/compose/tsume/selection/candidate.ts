@@ -1,11 +1,11 @@
 import { squareName } from '@atamakin/shogi';
 import type { Tsume } from '../../../soundness';
+import { kingOf } from '../../board';
 import { difficultyOf } from '../analysis/difficulty';
 import { endingKey, lineKey, routeKey, settingKey } from '../analysis/likeness';
 import { motifsOf } from '../analysis/motifs';
 import { charmOf } from '../analysis/quality';
 import { moverOf, studyOf, type Study } from '../analysis/study';
-import { kingOf } from '../board';
 import { claimsOf, type Claim } from './near-copies';
 
 /** A problem with everything that choosing and ordering need to know about it. */

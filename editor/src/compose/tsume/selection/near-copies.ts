@@ -1,9 +1,9 @@
 // What two problems of the library may not have in common.
 import { fileOf, placedPieces, rankOf, type Position } from '@atamakin/shogi';
 import { shapeKey } from '../../../soundness';
+import { heldRoles, kingOf } from '../../board';
 import { endingKey, lineKey, recastKey, settingKey } from '../analysis/likeness';
 import type { Study } from '../analysis/study';
-import { heldRoles, kingOf } from '../board';
 
 /** Something about a problem, and how many problems of the library may share it. */
 export interface Claim {

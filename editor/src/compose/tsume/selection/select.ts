@@ -1,6 +1,6 @@
 import { LIMITS } from '@atamakin/models';
+import { bestBy } from '../../best-by';
 import { isGood } from '../analysis/quality';
-import { bestBy } from '../best-by';
 import { addTo, countOf, type Tally } from '../tally';
 import { arrange } from './arrange';
 import type { Candidate } from './candidate';

@@ -2,6 +2,8 @@
 import type { LocalizedText } from '@atamakin/models';
 import { fileOf, isCheck, playMove, rankOf, unpromotedRole } from '@atamakin/shogi';
 import type { Step } from '../../../soundness/steps';
+import { kingOf, roleAt } from '../../board';
+import { moveNames, pieceName, roleName, squareNames, type Say, type Facts } from '../../words';
 import { canBeTaken, refute } from '../analysis/alternatives';
 import {
   declinesPromotion,
@@ -11,9 +13,7 @@ import {
 } from '../analysis/features';
 import type { Sacrifice } from '../analysis/sacrifices';
 import { moverOf, type Study } from '../analysis/study';
-import { kingOf, roleAt } from '../board';
 import { LINKS, OTHER_CHECKS, PLACES, REMARKS, SACRIFICES } from './phrases/checks';
-import { moveNames, pieceName, roleName, squareNames, type Say, type Facts } from './words';
 
 function placeReachedBy({ before, after }: Step): keyof typeof PLACES {
   const [from, to] = [kingOf(before), kingOf(after)];

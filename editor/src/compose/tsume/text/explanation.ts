@@ -1,10 +1,11 @@
 import type { LocalizedText } from '@atamakin/models';
 import { isSameMove } from '@atamakin/shogi';
 import type { Step } from '../../../soundness/steps';
+import { roleAt } from '../../board';
+import { moveNames, pieceName, prose, roleName, speaker, squareNames, type Say } from '../../words';
 import { sideline, temptingMiss } from '../analysis/alternatives';
 import { forbiddenPawnDrop, isCapture } from '../analysis/features';
 import { moverOf, type Study } from '../analysis/study';
-import { roleAt } from '../board';
 import { describeCheck } from './checks';
 import { describeMate, describeNet } from './mate';
 import {
@@ -14,7 +15,6 @@ import {
   SIDELINES,
   VERDICTS,
 } from './phrases/alternatives';
-import { moveNames, pieceName, prose, roleName, speaker, squareNames, type Say } from './words';
 
 /** A longer sideline is only begun, since nobody follows five moves in a sentence. */
 const LONGEST_SPELT_SIDELINE = 3;

@@ -1,5 +1,7 @@
 import type { LocalizedText } from '@atamakin/models';
 import { attackersOf, pieceAt } from '@atamakin/shogi';
+import { ATTACKER, kingOf } from '../../board';
+import { pieceName, roleName, speaker, squareNames, type Facts } from '../../words';
 import { canBeTaken } from '../analysis/alternatives';
 import {
   declinesPromotion,
@@ -13,11 +15,9 @@ import {
 import { flightsByCoverer } from '../analysis/flights';
 import type { Sacrifice } from '../analysis/sacrifices';
 import { moverOf, type Study } from '../analysis/study';
-import { ATTACKER, kingOf } from '../board';
 import { checkFacts, purposeOf, sacrificeFacts } from './checks';
 import { pinFacts } from './mate';
 import { HINTS } from './phrases/hints';
-import { pieceName, roleName, speaker, squareNames, type Facts } from './words';
 
 /** What a hint is about, with any facts that only it needs. */
 type Idea = [kind: keyof typeof HINTS, facts?: Facts];

@@ -1,6 +1,8 @@
 // Says why the last move is mate.
 import type { LocalizedText } from '@atamakin/models';
 import type { Step } from '../../../soundness/steps';
+import { roleAt } from '../../board';
+import { pieceName, roleName, squareNames, type Say, type Facts } from '../../words';
 import {
   isDoubleCheck,
   pinAfter,
@@ -11,10 +13,8 @@ import {
 import { flightsByCoverer } from '../analysis/flights';
 import { motifsOf } from '../analysis/motifs';
 import type { Study } from '../analysis/study';
-import { roleAt } from '../board';
 import { checkFacts, promotionRemarks } from './checks';
 import { GOLD_PATTERNS, MATES, NETS } from './phrases/mates';
-import { pieceName, roleName, squareNames, type Say, type Facts } from './words';
 
 export function pinFacts(check: Step): Facts {
   const pin = pinAfter(check);

@@ -1,4 +1,4 @@
-import type { Phrases } from '../../../tsume/text/words';
+import type { Phrases } from '../../../words';
 import type { Idea } from '../idea';
 
 /** A hint names neither the piece's square nor the move. */

@@ -1,4 +1,4 @@
-import type { Phrases } from '../../../tsume/text/words';
+import type { Phrases } from '../../../words';
 import type { Idea } from '../idea';
 
 /** The first sentence of an explanation: what the answer does, and what the technique is called. */

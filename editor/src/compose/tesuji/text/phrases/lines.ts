@@ -1,4 +1,4 @@
-import type { Phrases } from '../../../tsume/text/words';
+import type { Phrases } from '../../../words';
 
 /** What one of the solver's moves achieves. Each can end a sentence, where it is the `{gain}`. */
 export const GAINS = {

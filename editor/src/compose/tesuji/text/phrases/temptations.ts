@@ -1,4 +1,4 @@
-import type { Phrases } from '../../../tsume/text/words';
+import type { Phrases } from '../../../words';
 import type { Fault } from '../../study/temptation';
 
 /** How the wrong move is brought up. Each ends where its `{fault}` begins. */

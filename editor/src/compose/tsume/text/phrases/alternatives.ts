@@ -1,4 +1,4 @@
-import type { Phrases } from '../words';
+import type { Phrases } from '../../../words';
 
 export const SIDELINES = {
   full: [

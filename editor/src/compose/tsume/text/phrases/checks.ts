@@ -1,5 +1,5 @@
 // A check before the last, with its reply. `{then}` links a later check to the one before it.
-import type { Phrases } from '../words';
+import type { Phrases } from '../../../words';
 
 /** By the number of the check: none for the key, and never the same link twice. */
 export const LINKS: Phrases[] = [

@@ -1,5 +1,5 @@
 // A hint points at the idea. It never gives the square that the key move goes to.
-import type { Phrases } from '../words';
+import type { Phrases } from '../../../words';
 
 export const HINTS = {
   pawnDropMate: [

@@ -1,5 +1,5 @@
 import type { LocalizedText, Motif } from '@atamakin/models';
-import type { Phrases } from '../words';
+import type { Phrases } from '../../../words';
 
 export const MATES = {
   double: [

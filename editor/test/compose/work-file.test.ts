@@ -2,7 +2,7 @@ import { appendFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { openWorkFile } from '../../../src/compose/tesuji/work-file';
+import { openWorkFile } from '../../src/compose/work-file';
 
 const folder = mkdtempSync(join(tmpdir(), 'work-file-'));
 afterAll(() => rmSync(folder, { recursive: true }));

@@ -11,8 +11,8 @@ import {
   type Role,
   type Square,
 } from '@atamakin/shogi';
-import { roleAt } from '../board';
-import { randomFrom } from '../random';
+import { roleAt } from './board';
+import { randomFrom } from './random';
 
 /** Ways to say one thing, each in English and Japanese. `{name}` stands for a fact. */
 export type Phrases = readonly (readonly [en: string, ja: string])[];
