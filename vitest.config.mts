@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -6,6 +7,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // A test may hold several pools of ten, and PostgreSQL allows 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         extends: true,

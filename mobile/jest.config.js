@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -32,4 +34,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  // Each worker has a server with a pool of its own, and PostgreSQL allows 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 6),
+};
