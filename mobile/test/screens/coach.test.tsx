@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { play } from '../components/board/touches';
 import { anAttempt } from '../practice/drills/records';
 import { createAccount } from '../support/accounts';
 import { launchApp, launchSignedIn, press, quitApp, setOnline } from '../support/app';
 import { freeThree, makeCollection, mateIn1, sampleLibrary } from '../support/sample-library';
 import { serveLibrary } from '../support/server';
-import { dropPiece } from './drill-support';
 
 const pins = makeCollection(
   'Pins',
@@ -48,7 +48,7 @@ describe('the review queue', () => {
     await openWith(missed(pins.problems));
     await press(/^25 to review/);
 
-    await dropPiece('gold', '4a');
+    await play('G*4a');
     await press('Back');
 
     expect(await screen.findByText('24 to review')).toBeVisible();

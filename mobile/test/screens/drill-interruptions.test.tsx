@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { VERDICT_MS } from '@/practice/drills/drill';
+import { play } from '../components/board/touches';
 import {
   eraseApp,
   launchApp,
@@ -14,7 +15,7 @@ import {
 } from '../support/app';
 import { freeThree } from '../support/sample-library';
 import { serveLibrary } from '../support/server';
-import { dropPiece, letTimePass, startCountIn, startDrill } from './drill-support';
+import { letTimePass, startCountIn, startDrill } from './drill-support';
 
 serveLibrary();
 
@@ -35,7 +36,7 @@ beforeEach(() => launchSignedIn({ path: `/time-attack/${freeThree.id}` }));
 describe('a drill on its second problem', () => {
   beforeEach(async () => {
     await startDrill();
-    await dropPiece('gold', '4a');
+    await play('G*4a');
     await letTimePass(VERDICT_MS.timeAttack);
   });
 

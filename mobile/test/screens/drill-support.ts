@@ -19,12 +19,3 @@ export async function startDrill() {
   await startCountIn();
   await letTimePass(COUNT_IN_MS);
 }
-
-export function tapSquare(name) {
-  return press(new RegExp(`^${name}(,|$)`));
-}
-
-export async function dropPiece(role, square) {
-  await press(new RegExp(`^Your ${role} in hand`));
-  await tapSquare(square);
-}

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { VERDICT_MS } from '@/practice/drills/drill';
+import { play, tap } from '../components/board/touches';
 import { launchSignedIn, press } from '../support/app';
 import { freeThree, makeCollection, mateIn1, mateIn3 } from '../support/sample-library';
 import { serveLibrary } from '../support/server';
-import { dropPiece, letTimePass, startDrill, tapSquare } from './drill-support';
+import { letTimePass, startDrill } from './drill-support';
 
 const ROOK_DROP = [mateIn3.problems[0].sfen, 'R*2b 3a2b S*3b'];
 const dropping = makeCollection('A rook drop', [ROOK_DROP]);
@@ -52,7 +53,7 @@ describe('Flash', () => {
   test('takes no move while the position is on display', async () => {
     await startTwoSecondFlash();
 
-    await dropPiece('rook', '2b');
+    await play('R*2b');
 
     expect(screen.getByLabelText('2b, empty')).toBeVisible();
   });
@@ -61,7 +62,7 @@ describe('Flash', () => {
     await startTwoSecondFlash();
     await letTimePass(2000);
 
-    await dropPiece('rook', '2b');
+    await play('R*2b');
 
     expect(screen.getByText('Correct')).toBeVisible();
   });
@@ -69,8 +70,8 @@ describe('Flash', () => {
   test('asks about promotion on the hidden board', async () => {
     await startTwoSecondFlash(promoting);
     await letTimePass(2000);
-    await tapSquare('3d');
-    await tapSquare('2c');
+    await tap('3d');
+    await tap('2c');
 
     await press('Promote');
 
@@ -90,7 +91,7 @@ describe('Flash', () => {
   test('ends with a summary', async () => {
     await startTwoSecondFlash();
     await letTimePass(2000);
-    await dropPiece('rook', '2b');
+    await play('R*2b');
 
     await letTimePass(VERDICT_MS.flash);
 

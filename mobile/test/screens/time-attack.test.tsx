@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { VERDICT_MS } from '@/practice/drills/drill';
+import { play, tap } from '../components/board/touches';
 import { launchApp, launchSignedIn, press, quitApp, setOnline } from '../support/app';
 import { freeThree, makeCollection, mateIn1, mateIn3 } from '../support/sample-library';
 import { serveLibrary } from '../support/server';
-import { dropPiece, letTimePass, startCountIn, startDrill, tapSquare } from './drill-support';
+import { letTimePass, startCountIn, startDrill } from './drill-support';
 
 const [goldDrop, , silverMove] = freeThree.problems;
 const promoting = makeCollection('Promotions', Array(2).fill([silverMove.sfen, '3d2c+']));
@@ -112,13 +113,13 @@ describe('the Timed Board', () => {
   });
 
   test('gives a verdict on the mating move', async () => {
-    await dropPiece('gold', '4a');
+    await play('G*4a');
 
     expect(screen.getByText('Correct')).toBeVisible();
   });
 
   test('opens the next problem by itself', async () => {
-    await dropPiece('gold', '4a');
+    await play('G*4a');
 
     await letTimePass(VERDICT);
 
@@ -133,7 +134,7 @@ describe('the Timed Board', () => {
     const deadline = performance.now() + 10_000;
     jest.spyOn(performance, 'now').mockReturnValue(deadline);
 
-    await dropPiece('gold', '4a');
+    await play('G*4a');
     await letTimePass(10_000);
 
     expect(screen.getByText("Time's up")).toBeVisible();
@@ -141,7 +142,7 @@ describe('the Timed Board', () => {
 
   test('averages the time over every attempt, timeouts included', async () => {
     await letTimePass(1000);
-    await dropPiece('gold', '4a');
+    await play('G*4a');
 
     await letTimePass(VERDICT + 2 * TIMEOUT_AND_VERDICT);
 
@@ -159,7 +160,7 @@ describe('the Timed Board', () => {
   });
 
   test("names the score to beat in the next run's count-in", async () => {
-    await dropPiece('gold', '4a');
+    await play('G*4a');
     await letTimePass(VERDICT + 2 * TIMEOUT_AND_VERDICT);
     await press('Play again');
 
@@ -195,8 +196,8 @@ test('the bar is one animation of the whole answer time, which reduced motion do
 test('a promotion prompt that is open at the timeout closes', async () => {
   await setUpTenSeconds(promoting);
   await startDrill();
-  await tapSquare('3d');
-  await tapSquare('2c');
+  await tap('3d');
+  await tap('2c');
   const prompt = screen.getByText('Promote?');
 
   await letTimePass(10_000);
@@ -207,10 +208,10 @@ test('a promotion prompt that is open at the timeout closes', async () => {
 test('a mate in 3 is timed to its last move', async () => {
   await setUpTenSeconds(mateIn3);
   await startDrill();
-  await dropPiece('rook', '2b');
+  await play('R*2b');
 
   await letTimePass(2500);
-  await dropPiece('silver', '3b');
+  await play('S*3b');
 
   expect(screen.getByLabelText('Correct, 2.5 s')).toBeVisible();
 });
