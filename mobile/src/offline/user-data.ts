@@ -75,11 +75,7 @@ export async function openUserData(
   const recordsLoop = new RetryLoop(() => syncRecords(records, http));
   const settingsLoop = new RetryLoop(profile.sync);
   const contentLoop = new RetryLoop(async () => {
-    await Promise.all([
-      library.refreshCatalogue(),
-      library.refreshDailies(),
-      library.refreshColumns(),
-    ]);
+    await library.refreshLists();
     await fetchAhead(library, problemsToReview(records.store.getState()));
     await refreshDownloads(library);
   });

@@ -44,11 +44,7 @@ export async function downloadEverything(
   library: Library,
   onProgress: (progress: DownloadProgress) => void,
 ): Promise<void> {
-  await Promise.all([
-    library.refreshCatalogue(),
-    library.refreshDailies(),
-    library.refreshColumns(),
-  ]);
+  await library.refreshLists();
   const downloads = downloadsOf(library);
   onProgress({ done: 0, total: downloads.length });
   for (const [position, download] of downloads.entries()) {

@@ -30,6 +30,11 @@ export class Library {
     return this.shelf.store.getState().lists;
   }
 
+  /** What the device keeps without being asked: the catalogue, the dailies and the list of columns. */
+  async refreshLists(): Promise<void> {
+    await Promise.all([this.refreshCatalogue(), this.refreshDailies(), this.refreshColumns()]);
+  }
+
   /** The collections, and their outlines when any version has changed. */
   refreshCatalogue(): Promise<void> {
     return this.shared('catalogue', async () => {
