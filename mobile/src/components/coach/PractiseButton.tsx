@@ -1,7 +1,7 @@
 import { MOTIF_NAMES, type Motif } from '@atamakin/models';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openPaywall } from '@/components/paywall/open-paywall';
 import { openReview } from '@/components/problem/links';
 import { Button } from '@/components/ui/Button';
 import { useAttempts } from '@/hooks/useAttempts';
@@ -23,7 +23,7 @@ export function PractiseButton({ motif }: { motif: Motif }): ReactElement {
       .filter(({ id, motifs }) => motifs.includes(motif) && canOpen(id))
       .map(({ id }) => id);
     const problemIds = practiceSet(candidates, attempts.ofProblem);
-    if (problemIds.length === 0) router.navigate('/paywall');
+    if (problemIds.length === 0) openPaywall();
     else openReview({ title: MOTIF_NAMES[motif][language], problemIds });
   }
 

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Footer } from '@/components/layouts/Footer';
+import { openPaywall } from '@/components/paywall/open-paywall';
 import { Button } from '@/components/ui/Button';
 
 const DRILLS = [
@@ -33,7 +34,7 @@ export function CollectionActions({ collectionId, locked, onSolve }: Props): Rea
             icon={locked ? Lock : icon}
             variant="light"
             size="compact"
-            onPress={() => router.navigate(locked ? '/paywall' : `/${path}/${collectionId}`)}
+            onPress={locked ? openPaywall : () => router.navigate(`/${path}/${collectionId}`)}
             className="flex-1"
           />
         ))}

@@ -1,8 +1,8 @@
 import { mayOpen, type Collection, type Outline } from '@atamakin/models';
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { openPaywall } from '@/components/paywall/open-paywall';
 import { openProblem } from '@/components/problem/links';
 import { useProgress } from '@/hooks/useProgress';
 import { useSubscribed } from '@/hooks/useSubscription';
@@ -30,7 +30,7 @@ export function ProblemGrid({ collection: { id, premium }, problems }: Props): R
   const open = useCallback(
     (number: number) => {
       if (mayOpen({ kind: 'problem', premium, number }, subscribed)) openProblem(id, number);
-      else router.navigate('/paywall');
+      else openPaywall();
     },
     [id, premium, subscribed],
   );

@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layouts/ScrollBody';
 import { StackScreen } from '@/components/layouts/StackScreen';
+import { openPaywall } from '@/components/paywall/open-paywall';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Pending } from '@/components/ui/Pending';
 import { StateCard } from '@/components/ui/StateCard';
@@ -12,10 +13,6 @@ import { Article } from './Article';
 
 /** The title, a paragraph and a diagram. */
 const SKELETON = [96, 120, 280];
-
-function openPaywall(): void {
-  router.navigate('/paywall');
-}
 
 /** Opens the Paywall over itself, so that subscribing leads back to the column, now open. */
 function LockedColumn(): ReactElement {

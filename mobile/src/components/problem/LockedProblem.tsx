@@ -1,13 +1,9 @@
 import { LIMITS } from '@atamakin/models';
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openPaywall } from '@/components/paywall/open-paywall';
 import { StateCard } from '@/components/ui/StateCard';
-
-function openPaywall(): void {
-  router.navigate('/paywall');
-}
 
 /** Opens the Paywall over itself, so that subscribing leads back to the problem, now open. */
 export function LockedProblem(): ReactElement {

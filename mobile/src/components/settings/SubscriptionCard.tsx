@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { openPaywall } from '@/components/paywall/open-paywall';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { openLink } from '@/components/ui/open-link';
@@ -35,13 +35,7 @@ export function SubscriptionCard(): ReactElement {
   return (
     <Card className="gap-3">
       <StatusLine icon={Crown} tone="amber" name={t('settings.subscription')} status={status()} />
-      {!subscribed && (
-        <Button
-          label={t('settings.seePlan')}
-          size="compact"
-          onPress={() => router.navigate('/paywall')}
-        />
-      )}
+      {!subscribed && <Button label={t('settings.seePlan')} size="compact" onPress={openPaywall} />}
       <Button
         label={t('settings.manage')}
         icon={ExternalLink}
