@@ -1,6 +1,7 @@
+import { DAY_MS } from '@atamakin/models';
 import { createPasswordAccount } from '@atamakin/server/auth/rules';
 import type { Services } from '@atamakin/server/services';
-import { DAY_MS, instantAfter } from '@atamakin/server/time';
+import { instantAfter } from '@atamakin/server/time';
 import { TEST_LOGINS } from './test-logins';
 
 /** Creates whichever test logins are missing, and gives the subscriber another 30 days. */

@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@atamakin/models';
 import type { FastifyInstance } from 'fastify';
 import { purgeDeletedAccounts } from './accounts/rules';
 import type { Services } from './services';
-import { MINUTE_MS } from './time';
 
 const INTERVAL_MS = 10 * MINUTE_MS;
 

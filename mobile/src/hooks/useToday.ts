@@ -1,9 +1,8 @@
+import { MINUTE_MS } from '@atamakin/models';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { phoneTimeZone } from '@/configs/time-zone';
 import { localDayOf } from '@/practice/daily/local-day';
-
-const MINUTE_MS = 60_000;
 
 function currentDay(): string {
   return localDayOf(new Date(), phoneTimeZone());

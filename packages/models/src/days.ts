@@ -1,4 +1,5 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const MINUTE_MS = 60 * 1000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** The calendar day in UTC, as `YYYY-MM-DD`. */
 export function utcDayOf(instant: Date): string {

@@ -1,7 +1,7 @@
-import type { Settings, User } from '@atamakin/models';
+import { DAY_MS, type Settings, type User } from '@atamakin/models';
 import { signedOutError } from '../api-error';
 import type { Services } from '../services';
-import { DAY_MS, instantAfter } from '../time';
+import { instantAfter } from '../time';
 
 const PURGE_DELAY_MS = DAY_MS;
 

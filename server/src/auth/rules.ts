@@ -1,5 +1,7 @@
 import {
   credentialsSchema,
+  DAY_MS,
+  MINUTE_MS,
   type Credentials,
   type PlatformCredentials,
   type SignedIn,
@@ -9,7 +11,7 @@ import { ApiError } from '../api-error';
 import { createSecret, fingerprint } from '../secrets';
 import type { Services } from '../services';
 import { countAgainst, forgive } from '../throttles/rules';
-import { DAY_MS, instantAfter, MINUTE_MS } from '../time';
+import { instantAfter } from '../time';
 import { hashPassword, isRightPassword } from './passwords';
 
 const TOKEN_LIFETIME_MS = 180 * DAY_MS;

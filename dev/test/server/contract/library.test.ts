@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { collectionSchema } from '@atamakin/models';
-import { MINUTE_MS } from '@atamakin/server/time';
+import { collectionSchema, MINUTE_MS } from '@atamakin/models';
 import { expect, test } from 'vitest';
 import { describeContract } from '../support/api';
 import { refusal, signUp, signUpAndSubscribe } from '../support/client';

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@atamakin/server/time';
+import { DAY_MS, MINUTE_MS } from '@atamakin/models';
 import { expect, test } from 'vitest';
 import { describeContract } from '../support/api';
 import { clientOf, refusal, signUp } from '../support/client';

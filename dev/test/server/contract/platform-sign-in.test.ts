@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@atamakin/server/time';
+import { MINUTE_MS } from '@atamakin/models';
 import { expect, test } from 'vitest';
 import { fakeIdentityToken } from '../../../server/fake-formats';
 import { describeContract } from '../support/api';

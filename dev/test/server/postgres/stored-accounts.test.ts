@@ -1,5 +1,5 @@
+import { DAY_MS } from '@atamakin/models';
 import { keepHouse } from '@atamakin/server/housekeeping';
-import { DAY_MS } from '@atamakin/server/time';
 import { expect, test } from 'vitest';
 import { startDevServer } from '../../../server/dev-server';
 import { setUpPostgresApi } from '../support/api';

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import {
+  MINUTE_MS,
   noteItemId,
   type Attempt,
   type NoteCollection,
   type NoteItem,
   type Session,
 } from '@atamakin/models';
-import { instantAfter, MINUTE_MS } from '@atamakin/server/time';
+import { instantAfter } from '@atamakin/server/time';
 import { fakeReceipt, type FakePurchase } from '../../../server/fake-formats';
 import { NOW, sampler } from './content';
 

@@ -1,7 +1,5 @@
-import type { Attempt } from '@atamakin/models';
+import { DAY_MS, type Attempt } from '@atamakin/models';
 import { fsrs, Rating, type FSRSState } from 'ts-fsrs';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Bounds the work for a problem that has been drilled thousands of times. */
 const ATTEMPTS_REPLAYED = 100;
