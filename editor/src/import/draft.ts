@@ -15,7 +15,7 @@ import type { ProblemDraft } from '../library/collection';
 import { surveyLine } from '../solve/survey';
 import type { Flaw } from '../soundness';
 import { legalityFlaw, replayFlaws, setupFlaws } from '../soundness/replay-flaws';
-import { stepsOf } from '../soundness/steps';
+import { numberedStepsOf } from '../soundness/steps';
 import type { ProblemRecord } from './record';
 
 /** Past this, the solver can seldom list the alternatives that the app needs to judge fairly. */
@@ -82,7 +82,7 @@ function draftTsume(start: Position, given: Move[], explanation: string): Drafte
   refuse(setupFlaw ?? legalityFlaw(start, given));
   const line = given.length > 0 ? given : solvedLine(start);
   if (line.length % 2 === 0) throw new Error("The line ends on the defender's move.");
-  const flaws = [...replayFlaws(stepsOf(start, line))];
+  const flaws = [...replayFlaws(numberedStepsOf(start, line))];
   refuse(flaws.find(({ kind }) => kind === 'notCheck' || kind === 'notCheckmate'));
 
   const { alternatives, unforced, unsettled } = surveyLine(start, line);

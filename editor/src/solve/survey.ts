@@ -1,5 +1,5 @@
 import { findMatingMoves, toUsi, type Move, type Position } from '@atamakin/shogi';
-import { isAttack, stepsOf, type Step } from '../soundness/steps';
+import { isAttack, numberedStepsOf, type Step } from '../soundness/steps';
 
 export interface LineSurvey {
   /** Every other move, at any of the attacker's turns, that mates in the moves left. In USI. */
@@ -15,7 +15,7 @@ export function surveyLine(start: Position, line: Move[], nodeBudget?: number): 
   const alternatives = new Set<string>();
   const unforced: Step[] = [];
   const unsettled: Step[] = [];
-  for (const step of stepsOf(start, line).filter(isAttack)) {
+  for (const step of numberedStepsOf(start, line).filter(isAttack)) {
     const result = findMatingMoves(step.before, { maxLength: step.left, nodeBudget });
     const mating = result.status === 'mate' ? result.moves.map(toUsi) : [];
     const scripted = toUsi(step.move);

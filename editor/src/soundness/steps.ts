@@ -1,10 +1,7 @@
-import { playMove, type Move, type Position } from '@atamakin/shogi';
+import { stepsOf, type Move, type Position, type Step as PlayedStep } from '@atamakin/shogi';
 
-/** One move of a line, with the positions on either side of it. */
-export interface Step {
-  before: Position;
-  move: Move;
-  after: Position;
+/** A step that knows its place in the line. */
+export interface Step extends PlayedStep {
   /** Counts from 1. */
   number: number;
   /** The moves left in the line, this one included. */
@@ -12,13 +9,12 @@ export interface Step {
 }
 
 /** Throws if a move is illegal. */
-export function stepsOf(start: Position, line: readonly Move[]): Step[] {
-  let after = start;
-  return line.map((move, index) => {
-    const before = after;
-    after = playMove(before, move);
-    return { before, move, after, number: index + 1, left: line.length - index };
-  });
+export function numberedStepsOf(start: Position, line: readonly Move[]): Step[] {
+  return stepsOf(start, line).map((step, index) => ({
+    ...step,
+    number: index + 1,
+    left: line.length - index,
+  }));
 }
 
 export function isAttack(step: Step): boolean {

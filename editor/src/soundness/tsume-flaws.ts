@@ -15,7 +15,7 @@ import { messageOf } from '../input-error';
 import { flaw, type Flaw, type FlawKind } from './flaw';
 import { answerFlaws, slowerMateFlaw } from './proof-flaws';
 import { legalityFlaw, replayFlaws, setupFlaws } from './replay-flaws';
-import { isAttack, stepsOf } from './steps';
+import { isAttack, numberedStepsOf } from './steps';
 
 export interface Tsume {
   sfen: string;
@@ -90,7 +90,7 @@ function* legalLineFlaws(
   line: readonly Move[],
   nodeBudget: number,
 ): Generator<Flaw> {
-  const steps = stepsOf(start, line);
+  const steps = numberedStepsOf(start, line);
   const attacks = steps.filter(isAttack);
   yield* setupFlaws(start);
   yield* replayFlaws(steps);

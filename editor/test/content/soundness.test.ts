@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { readLibrary } from '../../src/library/library';
 import { legalityFlaw, tsumeFlaws } from '../../src/soundness';
 import { replayFlaws, setupFlaws } from '../../src/soundness/replay-flaws';
-import { stepsOf } from '../../src/soundness/steps';
+import { numberedStepsOf } from '../../src/soundness/steps';
 
 const { collections } = readLibrary();
 const ownTsume = collections.filter(
@@ -36,7 +36,7 @@ describe.each(ownTsume)('$title', ({ problems }) => {
     const flawed = problems.filter(({ sfen, solution }) => {
       const start = parseSfen(sfen);
       return (
-        [...setupFlaws(start), ...replayFlaws(stepsOf(start, solution.map(parseUsi)))].length > 0
+        [...setupFlaws(start), ...replayFlaws(numberedStepsOf(start, solution.map(parseUsi)))].length > 0
       );
     });
 

@@ -27,4 +27,5 @@ export { DEFAULT_NODE_BUDGET, MAX_MATE_LENGTH } from './solver/run-search';
 export type { SearchOptions } from './solver/run-search';
 export { fileOf, isOnBoard, parseSquare, rankOf, squareAt, squareName, SQUARES } from './square';
 export type { Square } from './square';
+export { stepsOf, type Step } from './steps';
 export * from './usi';

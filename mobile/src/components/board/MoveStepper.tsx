@@ -1,3 +1,4 @@
+import type { Step } from '@atamakin/shogi';
 import { clsx } from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { FIXED_SPACE_FONT_SCALE } from '@/configs/theme';
 import { useLanguage } from '@/hooks/useLanguage';
-import type { Step } from '@/practice/solving/line';
 import { spokenMove, writtenMove } from './move-text';
 
 interface Props {

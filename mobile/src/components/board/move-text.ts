@@ -8,10 +8,10 @@ import {
   toJapanese,
   toWestern,
   type Square,
+  type Step,
 } from '@atamakin/shogi';
 import { t } from 'i18next';
 import type { Language } from '@/i18n/language';
-import type { Step } from '@/practice/solving/line';
 
 export function squareText(square: Square, language: Language): string {
   return language === 'ja' ? japaneseSquareName(square) : squareName(square);

@@ -1,11 +1,10 @@
-import { movedRole } from '@atamakin/shogi';
+import { movedRole, type Step } from '@atamakin/shogi';
 import { t } from 'i18next';
 import { AccessibilityInfo } from 'react-native';
 import { squareText } from '@/components/board/move-text';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Language } from '@/i18n/language';
 import type { SolvingState } from '@/practice/solving/judge';
-import type { Step } from '@/practice/solving/line';
 import { originOf, type Spot } from '@/practice/solving/move-input';
 import { useStateFor } from './useStateFor';
 

@@ -1,9 +1,9 @@
+import type { Step } from '@atamakin/shogi';
 import { useEffect, useRef } from 'react';
 import type { BoardProps } from '@/components/board/Board';
 import { useSolving } from '@/components/board/useSolving';
 import { answerLine, type Miss } from '@/practice/solving/explain';
 import type { SolvingState } from '@/practice/solving/judge';
-import type { Step } from '@/practice/solving/line';
 import type { Puzzle } from '@/practice/solving/puzzle';
 import type { Outcome } from './outcome';
 import { useMiss } from './result/useMiss';

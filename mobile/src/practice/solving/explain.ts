@@ -1,7 +1,12 @@
 // What the Result says about a finished problem. None of it is needed for the verdict.
-import { explainWrongMove, isCheckmate, isMateByConvention } from '@atamakin/shogi';
+import {
+  explainWrongMove,
+  isCheckmate,
+  isMateByConvention,
+  stepsOf,
+  type Step,
+} from '@atamakin/shogi';
 import { movesLeftAfter, type SolvingState } from './judge';
-import { stepsOf, type Step } from './line';
 
 export type Miss =
   | { readonly kind: 'notCheck' }

@@ -3,11 +3,12 @@ import {
   isLegalMove,
   isSameMove,
   MAX_MATE_LENGTH,
+  stepsOf,
   toUsi,
   type Move,
   type Position,
+  type Step,
 } from '@atamakin/shogi';
-import { stepsOf, type Step } from './line';
 import type { Puzzle } from './puzzle';
 
 /** Bounds the only search that a verdict waits for: proving that a move off the script mates. */

@@ -1,6 +1,12 @@
 import type { CollectionKind, Problem } from '@atamakin/models';
-import { isMateByConvention, parseSfen, whyIllegalPosition, type Position } from '@atamakin/shogi';
-import { readLine, type Step } from './line';
+import {
+  isMateByConvention,
+  parseSfen,
+  whyIllegalPosition,
+  type Position,
+  type Step,
+} from '@atamakin/shogi';
+import { readLine } from './line';
 
 /** A problem row that has been read and found playable. */
 export interface Puzzle {

@@ -11,7 +11,7 @@ import {
   type Position,
 } from '@atamakin/shogi';
 import { isSameRoute } from '../../../soundness/proof-flaws';
-import { stepsOf, type Step } from '../../../soundness/steps';
+import { numberedStepsOf, type Step } from '../../../soundness/steps';
 import { bestBy } from '../../best-by';
 import { distance, kingOf, originOf } from '../../board';
 import { declinesPromotion, isCapture } from './features';
@@ -28,14 +28,14 @@ export function canBeTaken({ after, move }: Step): boolean {
 export function refute(position: Position, check: Move, movesLeft: number): Step[] {
   for (const margin of [REFUTATION_MARGIN, 0]) {
     const defence = findDefence(playMove(position, check), { maxLength: movesLeft - 1 + margin });
-    if (defence.status === 'escapes') return stepsOf(position, [check, defence.reply]);
+    if (defence.status === 'escapes') return numberedStepsOf(position, [check, defence.reply]);
   }
   throw new Error('The problem is unsound: a second check mates in time');
 }
 
 /** Players try safe, close checks that nearly work, and the solution's moves in the wrong order. */
 function temptationOf(check: Move, { start, key, attacks }: Study): number {
-  const [step] = stepsOf(start, [check]);
+  const [step] = numberedStepsOf(start, [check]);
   const escapes = legalMoves(step.after).filter(
     (reply) =>
       reply.kind === 'board' &&
@@ -66,7 +66,9 @@ export function sideline({ start, key, steps }: Study): Step[] | undefined {
     .filter((reply) => reply.kind === 'board' && !isSameRoute(reply, steps[1].move))
     .flatMap((reply) => {
       const mate = findMate(playMove(key.after, reply), { maxLength: key.left - 2 });
-      return mate.status === 'mate' ? [stepsOf(start, [key.move, reply, ...mate.line])] : [];
+      return mate.status === 'mate'
+        ? [numberedStepsOf(start, [key.move, reply, ...mate.line])]
+        : [];
     })
     .filter((line) => isCheckmate(line[line.length - 1].after));
   return bestBy(lines, (line) => {

@@ -1,5 +1,5 @@
 import { checkingMoves, legalMoves, placedPieces } from '@atamakin/shogi';
-import { stepsOf, type Step } from '../../../soundness/steps';
+import { numberedStepsOf, type Step } from '../../../soundness/steps';
 import { isMajor } from '../../board';
 import { canBeTaken } from './alternatives';
 import { declinesPromotion, isDistantDrop, pinAfter, uncoveredChecker } from './features';
@@ -7,7 +7,9 @@ import { moverOf, type Study } from './study';
 
 /** How hard one move is to find: how much else there is to try, and how unlikely it looks. */
 function obscurityOf(step: Step): number {
-  const checks = checkingMoves(step.before).flatMap((check) => stepsOf(step.before, [check]));
+  const checks = checkingMoves(step.before).flatMap((check) =>
+    numberedStepsOf(step.before, [check]),
+  );
   const safeChecks = checks.filter((check) => !canBeTaken(check));
   const replies = legalMoves(step.after).filter(({ kind }) => kind === 'board');
   return (

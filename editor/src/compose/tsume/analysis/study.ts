@@ -1,6 +1,6 @@
 import { movedRole, parseSfen, parseUsi, type Position, type Role } from '@atamakin/shogi';
 import type { Tsume } from '../../../soundness';
-import { isAttack, stepsOf, type Step } from '../../../soundness/steps';
+import { isAttack, numberedStepsOf, type Step } from '../../../soundness/steps';
 import { findSacrifices, type Sacrifice } from './sacrifices';
 
 /** A sound tsume, played through. Motifs, scores and text are all read from this. */
@@ -15,7 +15,7 @@ export interface Study extends Tsume {
 
 export function studyOf({ sfen, solution }: Tsume): Study {
   const start = parseSfen(sfen);
-  const steps = stepsOf(start, solution.map(parseUsi));
+  const steps = numberedStepsOf(start, solution.map(parseUsi));
   return {
     sfen,
     solution,

@@ -1,7 +1,7 @@
 // One batch of the search: the unit of work that a worker thread takes.
 import { findMate, parseSfen, parseUsi, toSfen, toUsi } from '@atamakin/shogi';
 import { legalityFlaw, tsumeFlaws, type Tsume } from '../../../soundness';
-import { stepsOf } from '../../../soundness/steps';
+import { numberedStepsOf } from '../../../soundness/steps';
 import { randomFrom, type Random } from '../../random';
 import { censusKeys, endingKey, lineKey, recastKey, settingKey } from '../analysis/likeness';
 import { isGood, isGoodLine } from '../analysis/quality';
@@ -68,7 +68,7 @@ function nextDraft({ length, peers, shorter }: Batch, random: Random): Draft | u
 /** Refining is the costly part, so it is spent mostly on good lines that are still rare. */
 function isWorthRefining({ start, line }: Draft, census: Tally, random: Random): boolean {
   if (legalityFlaw(start, line)) return false;
-  const steps = stepsOf(start, line);
+  const steps = numberedStepsOf(start, line);
   if (!isGoodLine(steps) && !random.chance(PLAIN_LINE_CHANCE)) return false;
   const crowding = (key: string, enough: number): number => (countOf(census, key) / enough) ** 4;
   const sameLine = crowding(lineKey(steps), ENOUGH_OF_A_LINE[line.length] ?? 0.2);
@@ -86,7 +86,7 @@ export function breed(batch: Batch): Tsume[] {
     const draft = nextDraft(batch, random);
     const refined = draft && isWorthRefining(draft, census, random) && refine(draft, random);
     if (!refined) continue;
-    const steps = stepsOf(refined.start, refined.line);
+    const steps = numberedStepsOf(refined.start, refined.line);
     if (!isGood(steps) && !random.chance(PLAIN_PROBLEM_CHANCE)) continue;
     const tsume = { sfen: toSfen(refined.start), solution: refined.line.map(toUsi) };
     if (tsumeFlaws(tsume, PROVING_NODES).length > 0) continue;

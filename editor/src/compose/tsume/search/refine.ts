@@ -8,7 +8,7 @@ import {
   type Move,
   type Position,
 } from '@atamakin/shogi';
-import { stepsOf } from '../../../soundness/steps';
+import { numberedStepsOf } from '../../../soundness/steps';
 import { withoutPiece } from '../../../soundness/tsume-flaws';
 import { ATTACKER } from '../../board';
 import type { Random } from '../../random';
@@ -32,7 +32,7 @@ const POLISH_TRIES = 150;
 export function draftOf(position: Position, length: number): Draft | undefined {
   const mate = findMate(position, quickSearch(length));
   if (mate.status !== 'mate' || mate.length !== length) return undefined;
-  const end = stepsOf(position, mate.line)[length - 1].after;
+  const end = numberedStepsOf(position, mate.line)[length - 1].after;
   const trimmed = HAND_ROLES.reduce((start, role) => {
     const used = handCount(position, ATTACKER, role) - handCount(end, ATTACKER, role);
     return withHandCount(start, ATTACKER, role, Math.max(used, 0));
@@ -82,12 +82,12 @@ function prune(start: Position, line: Move[]): Position | undefined {
 function polish(start: Position, line: Move[], random: Random): Position {
   const charmOf = (sketch: Sketch): number => diagramCharm(sketch.pieces, kingIn(sketch));
   const sketch = sketchOf(start);
-  const charmToBeat = isGood(stepsOf(start, line)) ? charmOf(sketch) : -Infinity;
+  const charmToBeat = isGood(numberedStepsOf(start, line)) ? charmOf(sketch) : -Infinity;
   for (let attempt = 0; attempt < POLISH_TRIES; attempt++) {
     const edited = touchedUp(sketch, random);
     const position = charmOf(edited) > charmToBeat && positionOf(edited, line.length);
     const lean = position && screen(position, line).grade === 'plausible' && prune(position, line);
-    if (lean && isGood(stepsOf(lean, line)) && charmOf(sketchOf(lean)) > charmToBeat)
+    if (lean && isGood(numberedStepsOf(lean, line)) && charmOf(sketchOf(lean)) > charmToBeat)
       return polish(lean, line, random);
   }
   return start;

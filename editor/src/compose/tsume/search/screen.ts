@@ -11,7 +11,7 @@ import {
   type Square,
 } from '@atamakin/shogi';
 import { legalityFlaw, replayFlaws } from '../../../soundness/replay-flaws';
-import { isAttack, stepsOf, type Step } from '../../../soundness/steps';
+import { isAttack, numberedStepsOf, type Step } from '../../../soundness/steps';
 
 /** From least to most promising. A `plausible` line still has to pass the full proof. */
 const GRADES = [
@@ -72,7 +72,7 @@ function findRivals(attacks: Step[], margin: number, grade: Grade): Verdict | un
 
 export function screen(start: Position, line: Move[]): Verdict {
   if (legalityFlaw(start, line)) return HOPELESS;
-  const steps = stepsOf(start, line);
+  const steps = numberedStepsOf(start, line);
   const [replayFlaw] = replayFlaws(steps);
   if (replayFlaw) return HOPELESS;
 

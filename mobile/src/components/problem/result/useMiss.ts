@@ -1,8 +1,8 @@
+import type { Step } from '@atamakin/shogi';
 import { useEffect } from 'react';
 import { boardTimings } from '@/configs/board-theme';
 import { explainMiss, type Miss } from '@/practice/solving/explain';
 import type { SolvingState } from '@/practice/solving/judge';
-import type { Step } from '@/practice/solving/line';
 import { useStateFor } from '../useStateFor';
 
 /** Why a wrong move fails and, a moment later, the defender's escape to play on the board. */
